@@ -1,0 +1,28 @@
+import { findDeparture, findDepartures } from '../models/departures.js';
+import { notFound } from '../refusal.js';
+import { termsOf } from '../settings.js';
+import { todayAtHome } from '../time.js';
+
+export async function listDepartures(context, { params, language }) {
+  const found = await findDepartures(context.db, params.id, todayAtHome(context), language);
+  if (!found) throw notFound('Product');
+  return found;
+}
+
+export async function showDeparture(context, { params, language }) {
+  const today = todayAtHome(context);
+  const departure = await findDeparture(context.db, params.id, today);
+  if (!departure) throw notFound('Departure');
+  return {
+    ...departure,
+    name: departure.name[language],
+    destination_name: departure.destination_name[language],
+    rooms: departure.rooms.map((room) => ({
+      ...room,
+      name: room.name[language],
+      description: room.description?.[language],
+    })),
+    today,
+    terms: termsOf(context.settings),
+  };
+}

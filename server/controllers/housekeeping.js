@@ -1,0 +1,17 @@
+import { DAY } from '@solferd/rules/dates.js';
+
+import { deleteExpiredChallenges } from '../models/challenges.js';
+import { deleteAbandonedCheckouts } from '../models/checkouts.js';
+import { deleteOldSessions } from '../models/sessions.js';
+import { deleteSpentThrottles } from '../models/throttles.js';
+import { fromNow } from '../time.js';
+
+const SESSION_LIFE = 90 * DAY;
+
+export async function clearExpired(context) {
+  const { db, clock } = context;
+  await deleteExpiredChallenges(db, clock.now());
+  await deleteSpentThrottles(db, clock.now());
+  await deleteOldSessions(db, fromNow(context, -SESSION_LIFE));
+  await deleteAbandonedCheckouts(db, fromNow(context, -DAY));
+}

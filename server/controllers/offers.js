@@ -1,0 +1,2 @@
+export async function refreshOffers(_tx, _changed) {}
+export async function refreshSearchWords(_tx, _changed) {}

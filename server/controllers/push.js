@@ -1,0 +1,1 @@
+export async function deliverPush(_context, _delivery) {}

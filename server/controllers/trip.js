@@ -1,0 +1,25 @@
+import { bookingStatus } from '@solferd/rules/booking.js';
+import { HOME_ZONE } from '@solferd/rules/zones.js';
+
+import { findTrip } from '../models/trip.js';
+import { zonesAround } from '../time.js';
+
+// Raise it when the answer's shape changes, so that phones fetch it anew.
+const TRIP_FORMAT = 1;
+
+export function tripVersion({ clock }, { session, language }) {
+  const { booking_id, trip } = session;
+  const status = bookingStatus(trip, clock.now());
+  return [TRIP_FORMAT, booking_id, trip.revision, trip.content_revision, status, language].join(
+    '.',
+  );
+}
+
+export async function showTrip({ db, clock }, { session, language }) {
+  const trip = await findTrip(db, session.booking_id, language);
+  const { booking, destination, legs } = trip;
+  const airportZones = legs.flatMap((leg) => [leg.from_zone, leg.to_zone]);
+  booking.status = bookingStatus(booking, clock.now());
+  trip.zones = zonesAround(booking.start_date, [HOME_ZONE, destination.time_zone, ...airportZones]);
+  return trip;
+}

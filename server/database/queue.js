@@ -1,0 +1,38 @@
+import PgBoss from 'pg-boss';
+
+const QUEUES = ['mail', 'push'];
+const BATCH_SIZE = 50;
+// Retries double their wait, and so span a day or more.
+const POLICY = { retryLimit: 16, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
+
+/** Deliveries that must happen if, and only if, the transaction that causes them commits. */
+export async function openQueue(db, log) {
+  const boss = new PgBoss({ db, schedule: false, maintenanceIntervalSeconds: 15 });
+  boss.on('error', (error) => log.warn({ err: error }, 'job queue failed'));
+  await boss.start();
+  for (const name of QUEUES) await boss.createQueue(name, POLICY);
+
+  return {
+    add: (transaction, name, items) =>
+      boss.insert(
+        items.map((data) => ({ name, data })),
+        { db: transaction },
+      ),
+
+    async work(name, deliver) {
+      // One failed delivery must not fail, and so repeat, the rest of its batch.
+      const attempt = (job) =>
+        deliver(job.data).catch((error) => {
+          log.warn({ err: error, queue: name }, 'delivery failed');
+          return boss.fail(name, job.id, { message: error.message });
+        });
+      const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: 0.5 };
+      const worker = await boss.work(name, options, async (jobs) => {
+        await Promise.all(jobs.map(attempt));
+        if (jobs.length === BATCH_SIZE) boss.notifyWorker(worker);
+      });
+    },
+
+    stop: () => boss.stop({ close: false, timeout: 10_000 }),
+  };
+}

@@ -1,0 +1,58 @@
+import { saveFlights, saveFlightStatus } from '../../controllers/flights.js';
+import * as column from '../columns.js';
+
+const { optional, text } = column;
+
+const rowNumbers = optional(column.listOf(column.integer(1, 99)), []);
+
+export const flightKinds = {
+  'seat-layouts': {
+    table: 'seat_layouts',
+    columns: {
+      ref: column.ref,
+      aircraft: text(),
+      letters: {
+        cell: 'text',
+        schema: text(14)
+          .schema.toUpperCase()
+          .regex(/^[A-Z]+( [A-Z]+)+$/),
+      },
+      row_count: column.integer(1, 99),
+      skipped_rows: rowNumbers,
+      exit_rows: rowNumbers,
+      legroom_rows: rowNumbers,
+      standard_price: column.money,
+      legroom_price: column.money,
+    },
+  },
+
+  flights: {
+    table: 'flights',
+    columns: {
+      ref: column.ref,
+      flight_no: text(10),
+      from_iata: column.airport('from_iata'),
+      to_iata: column.airport('to_iata'),
+      scheduled_dep: column.instant,
+      scheduled_arr: column.instant,
+      seat_layout: optional(column.reference('seat_layouts', 'seat_layout_id')),
+      updated_at: column.instant,
+    },
+    save: saveFlights,
+  },
+
+  'flight-status': {
+    table: 'flights',
+    key: ['flight_id'],
+    columns: {
+      flight: column.reference('flights', 'flight_id'),
+      status: column.oneOf('scheduled', 'delayed', 'boarding', 'departed', 'landed', 'cancelled'),
+      latest_dep: optional(column.instant),
+      latest_arr: optional(column.instant),
+      terminal: optional(text(10)),
+      gate: optional(text(10)),
+      updated_at: column.instant,
+    },
+    save: saveFlightStatus,
+  },
+};

@@ -1,0 +1,29 @@
+import { LANGUAGES } from '@solferd/rules/languages.js';
+import { MAX_NAME_LENGTH } from '@solferd/rules/limits.js';
+
+import { upsertRows } from '../../models/rows.js';
+import * as column from '../columns.js';
+
+export const guideKinds = {
+  guides: {
+    table: 'users',
+    columns: {
+      ref: column.ref,
+      name: column.text(MAX_NAME_LENGTH),
+      email: column.email,
+      destination: column.reference('destinations', 'guide_destination_id'),
+      language: column.optional(column.oneOf(...LANGUAGES), 'nb'),
+      active: column.optional(column.flag, true),
+    },
+    save: ({ db }, records) =>
+      upsertRows(
+        db,
+        'users',
+        records.map(({ ref: _ref, email, ...guide }) => ({
+          ...guide,
+          role: 'guide',
+          contact_email: email,
+        })),
+      ),
+  },
+};

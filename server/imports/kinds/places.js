@@ -1,0 +1,111 @@
+import { refreshSearchWords } from '../../controllers/offers.js';
+import { touchContent } from '../../models/bookings.js';
+import { upsertRows } from '../../models/rows.js';
+import * as column from '../columns.js';
+
+const { bilingual, listOf, optional, text } = column;
+
+const monthlyTemperatures = optional(listOf(column.decimal(-60, 60), 12));
+
+export const placeKinds = {
+  airports: {
+    table: 'airports',
+    key: ['iata'],
+    columns: { iata: column.iata, ...bilingual('city', text()), time_zone: column.timeZone },
+    save: ({ db }, records) =>
+      upsertRows(
+        db,
+        'airports',
+        records.map(({ id: _id, ...airport }) => airport),
+        { key: 'iata' },
+      ),
+    after: ({ db }) => touchContent(db),
+  },
+
+  destinations: {
+    table: 'destinations',
+    columns: {
+      ref: column.ref,
+      ...bilingual('name', text()),
+      ...bilingual('country', text()),
+      aliases: optional(listOf(text()), []),
+      ...bilingual('tagline', optional(text())),
+      ...column.position,
+      time_zone: column.timeZone,
+      photo_url: optional(column.mediaUrl),
+      featured_rank: optional(column.integer(1, 1000)),
+      air_c: monthlyTemperatures,
+      sea_c: monthlyTemperatures,
+      emergency_number: optional(text(20)),
+      currency: optional(text(40)),
+      plugs: optional(text(40)),
+      ...bilingual('roaming', optional(text())),
+      ...bilingual('guide_page_title', optional(text())),
+      ...bilingual('guide_intro', optional(column.prose)),
+    },
+    async after(tx, destinationIds) {
+      await refreshSearchWords(tx, { destinationIds });
+      await touchContent(tx.db);
+    },
+  },
+
+  'guide-entries': {
+    table: 'guide_entries',
+    columns: {
+      ref: column.ref,
+      destination: column.destination,
+      section: column.oneOf('beaches', 'restaurants', 'excursions', 'facts'),
+      position: optional(column.integer(0, 10_000), 0),
+      ...bilingual('title', text()),
+      ...bilingual('text', column.prose),
+      photo_url: optional(column.mediaUrl),
+    },
+  },
+
+  tips: {
+    table: 'tips',
+    columns: {
+      ref: column.ref,
+      destination: column.destination,
+      category: column.oneOf('excursion', 'restaurant', 'beach', 'general'),
+      author_label: text(60),
+      ...bilingual('text', column.prose),
+      created_at: column.instant,
+    },
+  },
+
+  hotels: {
+    table: 'hotels',
+    columns: {
+      ref: column.ref,
+      destination: column.destination,
+      name: text(),
+      address: text(),
+      phone: optional(column.phone),
+      ...bilingual('description', column.prose),
+      ...bilingual('facilities', optional(listOf(text()))),
+      ...column.position,
+      check_in: optional(column.time, '15:00'),
+      check_out: optional(column.time, '11:00'),
+      photo_url: optional(column.mediaUrl),
+    },
+    async after(tx, hotelIds) {
+      await refreshSearchWords(tx, { hotelIds });
+      await touchContent(tx.db);
+    },
+  },
+
+  'hotel-activities': {
+    table: 'hotel_activities',
+    columns: {
+      ref: column.ref,
+      hotel: column.hotel,
+      kind: column.oneOf('service', 'activity'),
+      ...bilingual('title', text()),
+      weekday: optional(column.integer(1, 7)),
+      time: column.time,
+      until: optional(column.time),
+    },
+    after: ({ db }) => touchContent(db),
+  },
+};

@@ -1,0 +1,43 @@
+import { languageFor } from '@solferd/rules/languages.js';
+import express from 'express';
+
+import { parseInput } from '../refusal.js';
+import { admit } from './access.js';
+
+/** Turns one entry of the route table (see `routes/index.js`) into Express handlers. */
+export function handlersFor(context, route) {
+  async function checkAccess(request, response, next) {
+    response.locals.session = await admit(context, route.access, request.headers.authorization);
+    next();
+  }
+
+  async function answer(request, response) {
+    const call = {
+      session: response.locals.session,
+      language: languageFor(request.headers['accept-language']),
+      address: response.locals.address,
+    };
+    for (const part of ['params', 'query', 'headers', 'body']) {
+      if (route[part]) call[part] = parseInput(route[part], request[part]);
+    }
+
+    response.setHeader('Cache-Control', 'no-store');
+    if (route.version) {
+      const etag = `W/"${route.version(context, call)}"`;
+      response.setHeader('ETag', etag);
+      // Not `request.fresh`: fetch adds "no-cache" to a conditional request, which turns that off.
+      if (request.headers['if-none-match'] === etag) return response.status(304).end();
+    }
+
+    const result = await route.handle(context, call);
+    if (route.file) return response.attachment(result.name).type(route.file).send(result.content);
+    return result === undefined ? response.status(204).end() : response.json(result);
+  }
+
+  // Access comes first, so that a stranger's body is never read.
+  return [
+    route.access !== 'public' && checkAccess,
+    route.body && express.json({ limit: route.bodyLimit ?? '32kb' }),
+    answer,
+  ].filter(Boolean);
+}

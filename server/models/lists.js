@@ -1,0 +1,3 @@
+import sql from 'sql-template-tag';
+
+export const listItemsOfTrip = sql`select where false`;

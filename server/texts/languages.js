@@ -1,0 +1,4 @@
+import { LANGUAGES } from '@solferd/rules/languages.js';
+
+export const inEachLanguage = (write) =>
+  Object.fromEntries(LANGUAGES.map((language) => [language, write(language)]));

@@ -1,0 +1,35 @@
+import { formatMoney } from '@solferd/rules/money.js';
+
+import { letter } from './letter.js';
+
+const TEXTS = {
+  en: {
+    title: (amount) => `We are refunding ${amount}`,
+    hold_lapsed: 'The payment came through after the 15 minutes that we could hold your choice.',
+    already_paid: 'The trip had already been paid for when this payment came through.',
+    booking_cancelled: 'The booking was cancelled before this payment came through.',
+    other: 'What you paid for was no longer available when the payment came through.',
+    next: 'The whole amount goes back to your card.',
+  },
+  nb: {
+    title: (amount) => `Vi betaler tilbake ${amount}`,
+    hold_lapsed: 'Betalingen gikk gjennom etter de 15 minuttene vi kunne holde av valget ditt.',
+    already_paid: 'Reisen var allerede betalt da denne betalingen gikk gjennom.',
+    booking_cancelled: 'Reisen ble avbestilt før denne betalingen gikk gjennom.',
+    other: 'Det du betalte for, var ikke lenger tilgjengelig da betalingen gikk gjennom.',
+    next: 'Hele beløpet går tilbake til kortet ditt.',
+  },
+};
+
+export function refundNotice({ amount, reason }, language) {
+  const texts = TEXTS[language];
+  return {
+    title: texts.title(formatMoney(amount, language)),
+    body: `${texts[reason] ?? texts.other} ${texts.next}`,
+  };
+}
+
+export function refundMail(refund, language) {
+  const { title, body } = refundNotice(refund, language);
+  return letter(title, [body]);
+}
