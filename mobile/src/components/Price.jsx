@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+
+import { useWords } from '../hooks/useWords';
+import { Button } from './Button';
+import { Card } from './Card';
+import { FactRow } from './FactRow';
+import { Column, Divider, Row } from './Layout';
+import { Text } from './Text';
+
+/** The cream box: `lines` of `{ label, amount }` over their `total`. */
+export function PriceBox({ title, lines, total, totalLabel, children }) {
+  const { t, money } = useWords();
+  return (
+    <Card variant="cream" gap="sm">
+      {title && (
+        <Text variant="overline" color="warning">
+          {title}
+        </Text>
+      )}
+      {lines.map((line, at) => (
+        <FactRow key={at} label={line.label} value={money(line.amount)} />
+      ))}
+      {lines.length > 0 && <Divider color="gold" />}
+      <FactRow label={totalLabel ?? t('common.total')} value={money(total)} variant="section" />
+      {children}
+    </Card>
+  );
+}
+
+/** A screen's footer: an `amount` under its `caption`, beside the main button, which takes the rest. */
+export function PriceBar({ caption, amount, ...button }) {
+  const { money } = useWords();
+  return (
+    <Row wrap gap="lg">
+      {amount !== undefined && (
+        <Column gap="none" style={styles.price}>
+          <Text variant="small" color="muted">
+            {caption}
+          </Text>
+          <Text variant="section">{money(amount)}</Text>
+        </Column>
+      )}
+      <Button {...button} style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { maxWidth: '100%' },
+  button: { flexGrow: 1 },
+});

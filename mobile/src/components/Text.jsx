@@ -1,0 +1,28 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { colors, typography } from '../theme';
+
+// Type that is large already would break words if it doubled.
+const MAX_GROWTH = { title: 1.4, figure: 1.2 };
+
+/** `variant` names a typography of the theme, and `color` one of its colours. */
+export function Text({ variant = 'body', color = 'text', align, grow, style, ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_GROWTH[variant] ?? 2}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        grow && styles.grow,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  grow: { flex: 1 },
+});

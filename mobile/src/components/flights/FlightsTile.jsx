@@ -1,0 +1,27 @@
+import { currentLeg, legTimes } from '@solferd/rules/flights.js';
+
+import { useNow } from '../../hooks/useNow';
+import { useTrip } from '../../hooks/usePocket';
+import { useWords } from '../../hooks/useWords';
+import { TripTile } from '../trip/TripTile';
+
+const FLAGS = { delayed: 'warning', cancelled: 'bad' };
+
+export function FlightsTile() {
+  const { t, date, facts } = useWords();
+  const { legs, zones } = useTrip();
+  const leg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
+  const times = legTimes(leg, zones);
+  const flag = FLAGS[leg.status];
+  const where = leg.gate ? t('flights.atGate', { gate: leg.gate }) : date(times.date, 'short');
+
+  return (
+    <TripTile
+      icon="airplane"
+      title={t('flights.title')}
+      fact={facts(leg.flight_no, times.departs, flag ? t(`flights.status.${leg.status}`) : where)}
+      flag={flag}
+      href="/flights"
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { card } from '@solferd/rules/card.js';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useOnline } from '../../hooks/useOnline';
+import { useTask } from '../../hooks/useTask';
+import { useWords } from '../../hooks/useWords';
+import { selectAwaitsResult } from '../../store/payment/slice';
+import { pay } from '../../store/payment/thunks';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { AmountChoice } from './AmountChoice';
+import { CardFields } from './CardFields';
+import { PaymentWait } from './PaymentWait';
+import { PurchaseSummary } from './PurchaseSummary';
+
+function Failure({ problem }) {
+  const { t, explain } = useWords();
+  // A processor may give a reason that we have no words for.
+  const message = problem.declined
+    ? t([`errors.${problem.code}`, 'errors.card_declined'])
+    : explain(problem);
+  return <Notice tone="bad" title={t('payment.failed')} message={message} />;
+}
+
+export function PaymentForm({ purchase }) {
+  const { t, money } = useWords();
+  const dispatch = useDispatch();
+  const online = useOnline();
+  const problem = useSelector((state) => state.purchase.problem);
+  const awaitsResult = useSelector(selectAwaitsResult);
+  const [amount, setAmount] = useState(purchase.options[0].amount);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(card),
+    mode: 'onTouched',
+    defaultValues: { number: '', expiry: '', cvc: '' },
+  });
+  const paying = useTask((details) => dispatch(pay(amount, details)));
+
+  if (awaitsResult && !paying.busy) return <PaymentWait purchase={purchase} />;
+
+  const free = amount === 0;
+  const label = free ? t('payment.confirm') : t('payment.pay', { amount: money(amount) });
+  const submit = free ? () => paying.run() : handleSubmit((details) => paying.run(details));
+
+  return (
+    <Screen
+      // A failure starts the screen at its top, where the reason is.
+      key={problem?.code}
+      title={t('payment.title')}
+      subtitle={purchase.title}
+      offline={t('payment.offline')}
+      footer={
+        <Button
+          icon="lock-outline"
+          label={purchase.checkout ? t('payment.bookAndPay') : label}
+          busy={paying.busy}
+          disabled={!online}
+          onPress={submit}
+        />
+      }>
+      {problem && <Failure problem={problem} />}
+      <AmountChoice purchase={purchase} amount={amount} onChange={setAmount} />
+      {!free && <CardFields control={control} />}
+      <PurchaseSummary purchase={purchase} amount={amount} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+
+import { useNotificationTaps } from '../../hooks/useNotificationTaps';
+import { useUnfinishedPayment } from '../../hooks/useUnfinishedPayment';
+import { navigatorTheme } from '../../theme';
+import { gateScreen } from './Gate';
+
+export function RootStack() {
+  useNotificationTaps();
+  useUnfinishedPayment();
+
+  return (
+    <ThemeProvider value={navigatorTheme}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={gateScreen} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,9 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const threadsSlice = createSlice({ name: 'threads', initialState: {}, reducers: {} });
+
+export const messagePagesSlice = createSlice({
+  name: 'messagePages',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,1 @@
+export const sendMessage = (_entry, _account) => async () => {};

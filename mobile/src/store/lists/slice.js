@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const listsSlice = createSlice({ name: 'lists', initialState: {}, reducers: {} });

@@ -1,0 +1,1 @@
+export const sendListEdit = (_entry, _account) => async () => {};

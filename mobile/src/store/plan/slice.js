@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const starsSlice = createSlice({ name: 'stars', initialState: [], reducers: {} });

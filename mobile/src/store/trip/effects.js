@@ -1,0 +1,43 @@
+import { EVENTS } from '@solferd/rules/events.js';
+
+import { selectAccount } from '../accounts/slice';
+import { frameOf } from '../connection/slice';
+import { refreshWanted, selectPocket } from '../pocket';
+import { languageChosen } from '../settings/slice';
+import { refreshTrip, refreshWeather } from './thunks';
+
+const BURST = 150;
+
+export function watchTrip(listen) {
+  listen({
+    actionCreator: refreshWanted,
+    async effect({ meta: { account } }, { dispatch, getState }) {
+      if (selectAccount(getState(), account)?.role !== 'traveller') return;
+      await dispatch(refreshTrip(account));
+      await dispatch(refreshWeather(account));
+    },
+  });
+
+  listen({
+    actionCreator: frameOf(EVENTS.tripChanged),
+    async effect(
+      { payload, meta: { account } },
+      { dispatch, getState, cancelActiveListeners, delay },
+    ) {
+      // Changes come in bursts, and one fetch covers them all.
+      cancelActiveListeners();
+      await delay(BURST);
+      const known = selectPocket(getState(), account)?.trip.data?.booking.revision;
+      if (known !== payload.revision) await dispatch(refreshTrip(account));
+    },
+  });
+
+  listen({
+    actionCreator: languageChosen,
+    effect(_action, { dispatch, getState }) {
+      for (const { id, role } of getState().accounts.all) {
+        if (role === 'traveller') dispatch(refreshTrip(id));
+      }
+    },
+  });
+}

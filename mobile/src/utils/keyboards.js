@@ -1,0 +1,6 @@
+export const EMAIL_KEYBOARD = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
