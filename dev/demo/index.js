@@ -1,0 +1,3 @@
+import { seedBasics } from './basics.js';
+
+export const seedDemo = (context) => seedBasics(context);

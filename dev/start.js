@@ -1,0 +1,12 @@
+import { runExpo } from './expo.js';
+import { server } from './server.js';
+
+const { APP_PORT = '8081' } = process.env;
+
+const app = runExpo(['start', '--web', '--localhost', '--port', APP_PORT], {
+  EXPO_PUBLIC_API_URL: server.url,
+});
+process.on('exit', () => app.kill());
+app.on('exit', (code) => code && process.exit(code));
+
+console.log(`App: http://localhost:${APP_PORT} (the first load builds it, and takes a minute)`);

@@ -1,0 +1,80 @@
+import { breakDown, DAY_IN_MINUTES, openTile, shows, signedIn, stall } from '../steps.js';
+
+const NO_FLIGHTS = { out_flight: null, home_flight: null };
+
+async function delayHome(server, booking) {
+  const now = server.clock.now();
+  const latest_dep = new Date(now.getTime() + (4 * DAY_IN_MINUTES + 95) * 60_000).toISOString();
+  const updated_at = now.toISOString();
+  await server.import('flight-status', [
+    { flight: booking.out_flight, status: 'landed', terminal: '1', gate: 'D4', updated_at },
+    {
+      flight: booking.home_flight,
+      status: 'delayed',
+      latest_dep,
+      terminal: 'B',
+      gate: 'C21',
+      updated_at,
+    },
+  ]);
+}
+
+async function midTrip({ app, server }) {
+  const booking = await server.makeBooking({ departs_in_min: -3 * DAY_IN_MINUTES });
+  await delayHome(server, booking);
+  await app.signIn(booking);
+}
+
+async function weather(stage) {
+  await signedIn(stage);
+  await openTile(stage.app, 'weather.title');
+}
+
+export const scenes = {
+  trip: (stage) =>
+    signedIn(stage, { departs_in_min: 72 * DAY_IN_MINUTES + 125, outstanding: 1_000_000 }),
+  'trip-travelling': midTrip,
+  'trip-completed': (stage) => signedIn(stage, { departs_in_min: -20 * DAY_IN_MINUTES }),
+  'trip-cancelled': (stage) => signedIn(stage, { cancelled: true }),
+
+  async 'trip-hotel-only-offline'(stage) {
+    await signedIn(stage, { type: 'hotel', destination: 'crete', ...NO_FLIGHTS });
+    await stage.app.goOffline();
+    await shows(stage.app, 'common.offline');
+  },
+
+  async flights(stage) {
+    await midTrip(stage);
+    await openTile(stage.app, 'flights.title');
+    await shows(stage.app, 'flights.number');
+  },
+
+  async hotel(stage) {
+    await signedIn(stage);
+    await openTile(stage.app, 'hotel.title');
+    await shows(stage.app, 'hotel.yourStay');
+  },
+
+  async weather(stage) {
+    await weather(stage);
+    await shows(stage.app, 'weather.credit');
+  },
+
+  async 'weather-offline'(stage) {
+    await scenes.weather(stage);
+    await stage.app.goOffline();
+    await shows(stage.app, 'weather.offline');
+  },
+
+  async 'weather-loading'(stage) {
+    await stall(stage, '/destinations/*/weather');
+    await weather(stage);
+    await stage.app.role('progressbar').waitFor();
+  },
+
+  async 'weather-error'(stage) {
+    await breakDown(stage, '/destinations/*/weather');
+    await weather(stage);
+    await shows(stage.app, 'common.notLoaded');
+  },
+};

@@ -1,0 +1,54 @@
+import { test as base, expect } from '@playwright/test';
+import { seedDemo } from '@solferd/dev/demo/index.js';
+
+import { attachApp } from './app.js';
+import { startTestServer } from './server.js';
+import { serveWeb } from './webBuild.js';
+
+export { expect };
+
+const FOR_EACH_WORKER = { scope: 'worker', timeout: 180_000 };
+
+export const test = base.extend({
+  web: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    async ({}, use) => {
+      const web = await serveWeb();
+      await use(web);
+      web.close();
+    },
+    FOR_EACH_WORKER,
+  ],
+
+  /** The worker's own server (see `startTestServer`), with the main demo destinations. */
+  server: [
+    async ({ web }, use) => {
+      const server = await startTestServer({
+        settings: { CORS_ORIGINS: web.url },
+        prepare: (context) => seedDemo(context, { mainOnly: true }),
+      });
+      await use(server);
+      await server.stop();
+    },
+    FOR_EACH_WORKER,
+  ],
+
+  /** Gives a freshly installed app on a phone of its own. It takes browser context options. */
+  newPhone: async ({ browser, server, web }, use) => {
+    const phones = [];
+    await use(async (options) => {
+      const phone = await attachApp(
+        await browser.newContext({ baseURL: web.url, ...options }),
+        server,
+      );
+      phones.push(phone);
+      return phone;
+    });
+    server.clock.reset();
+    const complaints = phones.flatMap((phone) => phone.complaints);
+    await Promise.all(phones.map(({ page }) => page.context().close()));
+    expect(complaints, 'console errors and warnings').toEqual([]);
+  },
+
+  app: async ({ newPhone }, use) => use(await newPhone()),
+});
