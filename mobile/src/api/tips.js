@@ -1,0 +1,3 @@
+export const tipRequests = {
+  published: (destinationId, params) => ({ url: `/destinations/${destinationId}/tips`, params }),
+};

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+
+import { tipRequests } from '../../api/tips';
+import { useRemote } from '../../hooks/useRemote';
+import { useWords } from '../../hooks/useWords';
+import { Button } from '../Button';
+import { Section } from '../Section';
+import { Skeleton } from '../Skeleton';
+import { TipCard } from './TipCard';
+
+const SHOWN = 3;
+
+/** The newest tips. It is left out where there are none; if they fail to load, the link remains. */
+export function TipsPreview({ destinationId }) {
+  const { t } = useWords();
+  const { currentData, isError } = useRemote(
+    tipRequests.published(destinationId, { limit: SHOWN }),
+  );
+  if (currentData?.items.length === 0) return null;
+
+  return (
+    <Section overline={t('tips.overline')} title={t('tips.title')}>
+      {!currentData && !isError && <Skeleton cards={SHOWN} />}
+      {currentData?.items.map((tip) => (
+        <TipCard key={tip.id} tip={tip} />
+      ))}
+      <Button
+        variant="secondary"
+        label={t('tips.seeAll')}
+        onPress={() => router.push(`/tips/${destinationId}`)}
+      />
+    </Section>
+  );
+}

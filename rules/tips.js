@@ -1,0 +1,1 @@
+export const TIP_CATEGORIES = ['excursion', 'restaurant', 'beach', 'general'];
