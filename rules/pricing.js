@@ -19,7 +19,7 @@ export function cheapestRooms(rooms, people) {
   // best[n] is the best way so far to sleep n people.
   let best = [{ cost: 0, size: 0, choice: [] }];
   for (const room of rooms) {
-    const next = [...best];
+    const next = best.slice();
     best.forEach((way, slept) => {
       const most = Math.min(room.left, Math.ceil((people - slept) / room.beds));
       for (let count = 1; count <= most; count += 1) {
