@@ -1,8 +1,24 @@
+import { seatCode } from '@solferd/rules/extras.js';
+import { CATEGORIES } from '@solferd/rules/taxFree.js';
+
+import { followExcursions } from '../../controllers/excursions.js';
+import { saveSeatsSoldElsewhere } from '../../controllers/seats.js';
 import * as column from '../columns.js';
 
 const { bilingual, integer, money, optional, text } = column;
 
 export const extrasKinds = {
+  'sold-seats': {
+    table: 'seats',
+    key: ['flight_id', 'code'],
+    columns: {
+      flight: column.reference('flights', 'flight_id'),
+      code: { cell: 'text', schema: seatCode },
+      sold: optional(column.flag, true),
+    },
+    save: saveSeatsSoldElsewhere,
+  },
+
   excursions: {
     table: 'excursions',
     columns: {
@@ -14,6 +30,7 @@ export const extrasKinds = {
       duration_min: integer(1, 10_000),
       photo_url: optional(column.mediaUrl),
     },
+    after: followExcursions,
   },
 
   'excursion-dates': {
@@ -26,6 +43,7 @@ export const extrasKinds = {
       ...bilingual('meeting_place', text()),
       capacity: integer(0, 100_000),
     },
+    after: followExcursions,
   },
 
   'tax-free': {
@@ -33,16 +51,7 @@ export const extrasKinds = {
     columns: {
       ref: column.ref,
       ...bilingual('name', text()),
-      category: column.oneOf(
-        'fragrance',
-        'skincare',
-        'sweets',
-        'accessories',
-        'kids',
-        'spirits',
-        'wine',
-        'beer',
-      ),
+      category: column.oneOf(...CATEGORIES),
       price: money,
       image_url: optional(column.mediaUrl),
       volume_ml: optional(integer(1, 100_000)),
