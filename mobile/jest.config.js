@@ -15,7 +15,14 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  // Jest has no XMLHttpRequest, so axios calls the test server through Node.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  globalSetup: './test/support/startServer.mjs',
+  globalTeardown: './test/support/stopServer.mjs',
+  testTimeout: 120_000,
+};
