@@ -5,6 +5,7 @@ import { deleteAbandonedCheckouts } from '../models/checkouts.js';
 import { deleteOldSessions } from '../models/sessions.js';
 import { deleteSpentThrottles } from '../models/throttles.js';
 import { fromNow } from '../time.js';
+import { dropPastOffers } from './offers.js';
 
 const SESSION_LIFE = 90 * DAY;
 
@@ -14,4 +15,5 @@ export async function clearExpired(context) {
   await deleteSpentThrottles(db, clock.now());
   await deleteOldSessions(db, fromNow(context, -SESSION_LIFE));
   await deleteAbandonedCheckouts(db, fromNow(context, -DAY));
+  await dropPastOffers(context);
 }

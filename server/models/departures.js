@@ -11,7 +11,8 @@ export const faresOfDeparture = sql`
 const roomsLeft = sql`greatest(0, r.stock - coalesce((d.rooms_taken ->> r.id::text)::int, 0))`;
 
 export const roomsOfDeparture = sql`
-  select r.id, r.beds, r.price, ${roomsLeft} as left from rooms r where r.product_id = d.product_id`;
+  select r.id, r.beds, r.price, r.stock, ${roomsLeft} as left
+  from rooms r where r.product_id = d.product_id`;
 
 /** A flight with its times on the airports' own clocks. `legs` has `direction` and `flight_id`. */
 export const timetableOf = (legs) => sql`

@@ -1,12 +1,33 @@
 import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
+import { uniq } from 'es-toolkit';
 
-import { refreshOffers, refreshSearchWords } from '../../controllers/offers.js';
+import { lockCatalogue, repriceDepartures, repriceProducts } from '../../controllers/offers.js';
+import { refreshSearchWords } from '../../controllers/search/entries.js';
+import { findRoomOwners } from '../../models/offers.js';
 import { upsertRows } from '../../models/rows.js';
 import * as column from '../columns.js';
 
 const { bilingual, integer, listOf, money, optional, reference, text } = column;
 
 const product = reference('products', 'product_id');
+
+async function saveInTurn(db, table, records) {
+  await lockCatalogue(db);
+  return upsertRows(db, table, records);
+}
+
+// A room that moves to another product changes the prices of the one it left too.
+async function saveRooms(tx, records) {
+  await lockCatalogue(tx.db);
+  const stored = await findRoomOwners(
+    tx.db,
+    records.map(({ id }) => id),
+  );
+  const changed = new Set(await upsertRows(tx.db, 'rooms', records));
+  const rooms = [...stored, ...records].filter(({ id }) => changed.has(id));
+  await repriceProducts(tx, uniq(rooms.map((room) => room.product_id)));
+  return [...changed];
+}
 
 export const catalogueKinds = {
   themes: {
@@ -33,9 +54,10 @@ export const catalogueKinds = {
       themes: optional(listOf(column.ref), []),
       on_sale: optional(column.flag, true),
     },
+    save: ({ db }, records) => saveInTurn(db, 'products', records),
     async after(tx, productIds) {
       await refreshSearchWords(tx, { productIds });
-      await refreshOffers(tx, { productIds });
+      await repriceProducts(tx, productIds);
     },
   },
 
@@ -50,7 +72,7 @@ export const catalogueKinds = {
       price: money,
       stock: integer(0, 100_000),
     },
-    after: (tx, roomIds) => refreshOffers(tx, { roomIds }),
+    save: saveRooms,
   },
 
   departures: {
@@ -70,11 +92,11 @@ export const catalogueKinds = {
       home_flight: optional(reference('flights', 'home_flight_id')),
     },
     save: ({ db }, records) =>
-      upsertRows(
+      saveInTurn(
         db,
         'departures',
         records.map((record) => ({ ...record, child_price: record.child_price ?? record.price })),
       ),
-    after: (tx, departureIds) => refreshOffers(tx, { departureIds }),
+    after: repriceDepartures,
   },
 };

@@ -1,4 +1,4 @@
-import { refreshSearchWords } from '../../controllers/offers.js';
+import { refreshSearchWords } from '../../controllers/search/entries.js';
 import { touchContent } from '../../models/bookings.js';
 import { upsertRows } from '../../models/rows.js';
 import * as column from '../columns.js';

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { date } from './fields.js';
+import { MAX_PARTY } from './limits.js';
+
+export const MAX_QUERY_LENGTH = 100;
+
+export const SORTS = ['recommended', 'price', 'rating'];
+
+/** The party that prices are for until the visitor names another. */
+export const USUAL_PARTY = 2;
+
+/** Who is going, and the first and last day that they can leave, as an address carries them. */
+export const partyAndDates = z.object({
+  from: date.optional(),
+  to: date.optional(),
+  travellers: z.coerce.number().int().min(1).max(MAX_PARTY).default(USUAL_PARTY),
+});
+
+export const isFilm = (url) => /\.(mp4|m4v|mov|webm|m3u8)([?#]|$)/i.test(url);

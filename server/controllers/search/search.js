@@ -1,0 +1,82 @@
+import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
+import { addDays } from '@solferd/rules/dates.js';
+import { sum } from '@solferd/rules/money.js';
+import { isFilm, USUAL_PARTY } from '@solferd/rules/search.js';
+import { uniq } from 'es-toolkit';
+
+import { countOffers, FEW_OFFERS, findPage, PAGE_SIZE } from '../../models/search.js';
+import { countEntriesStarting, findWordsLike } from '../../models/searchWords.js';
+import { todayAtHome } from '../../time.js';
+import { tagOf, typoPatterns, wordsOf } from './words.js';
+
+const NOTHING = { items: [], next_cursor: null };
+const MOST_WORDS = 8;
+const TYPE_TAGS = PRODUCT_TYPES.map(tagOf);
+// With fewer letters than these, too much is one typo away.
+const LETTERS_TO_MEND = { word: 3, beginning: 5 };
+
+/** The words that are one typo away, or failing that, those whose beginning is. */
+async function mend(db, typed) {
+  const tooShort = typed.length < LETTERS_TO_MEND.word;
+  const near = tooShort ? [] : await findWordsLike(db, typed, typoPatterns(typed));
+  const whole = near.filter((word) => word.whole);
+  const words = whole.length > 0 || typed.length < LETTERS_TO_MEND.beginning ? whole : near;
+  return {
+    query: `(${words.map(({ word }) => word).join(' | ')})`,
+    count: sum(words.map((word) => word.entry_count)),
+  };
+}
+
+/** The words as a tsquery, and whether few products have them all. Nothing if one is unknown. */
+async function lookUp(db, words) {
+  const counts = await countEntriesStarting(db, [...words, ...TYPE_TAGS]);
+  const total = sum(counts.slice(words.length));
+  const terms = await Promise.all(
+    words.map((word, at) =>
+      counts[at] > 0 ? { query: `${word}:*`, count: counts[at] } : mend(db, word),
+    ),
+  );
+  const expected = terms.reduce((left, { count }) => (left * count) / total, total);
+  if (!expected) return undefined;
+  // Fetching them all reads `expected` entries; walking in order reads this many for a page.
+  const walked = (PAGE_SIZE * total) / expected;
+  return { query: terms.map(({ query }) => query).join(' & '), few: expected < walked };
+}
+
+function wishOf(context, { from, to, travellers, type, cursor }) {
+  const tomorrow = addDays(todayAtHome(context), 1);
+  return { from: from > tomorrow ? from : tomorrow, to, party: travellers, type, after: cursor };
+}
+
+const cardOf = ({ media_urls, place_photo_url, position: _position, ...card }) => ({
+  ...card,
+  photo_url: media_urls.find((url) => !isFilm(url)) ?? place_photo_url,
+});
+
+/** Asks first how narrow the search is, so that the page is read from its narrowest end. */
+export async function search(context, { query, language }) {
+  const { db } = context;
+  const { q, destination, theme, type, sort } = query;
+  const wish = wishOf(context, query);
+
+  const narrowed = query.from || query.to || query.travellers > USUAL_PARTY;
+  const offers = narrowed ? await countOffers(db, wish) : FEW_OFFERS;
+  if (offers === 0) return NOTHING;
+
+  const typed = uniq(wordsOf(q)).slice(0, MOST_WORDS);
+  const tags = [destination, theme, type].filter(Boolean).map(tagOf);
+  const named = typed.length > 0 || destination || theme;
+  const words = named ? await lookUp(db, [...typed, ...tags]) : { query: tags[0] };
+  if (!words) return NOTHING;
+
+  const start =
+    (words.few && 'words') ||
+    (offers < FEW_OFFERS && 'dates') ||
+    (sort === 'price' && !named ? 'prices' : 'order');
+  const rows = await findPage(db, { ...wish, words: words.query }, { start, sort, language });
+  const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
+  return {
+    items: rows.slice(0, PAGE_SIZE).map(cardOf),
+    next_cursor: last ? `${last.position}_${last.id}` : null,
+  };
+}

@@ -1,0 +1,133 @@
+import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
+import { memoize } from 'es-toolkit';
+import sql, { join, raw } from 'sql-template-tag';
+import { NIL } from 'uuid';
+
+import { asArray, inLanguage } from './fragments.js';
+
+export const PAGE_SIZE = 20;
+export const FEW_OFFERS = 600;
+
+const BEFORE_ALL = { position: -(2 ** 31), id: NIL };
+const oneMoreThanAPage = raw(String(PAGE_SIZE + 1));
+
+// Read through this, the values are hidden from the planner. It then plans each shape of query
+// once, where planning it for each search would take longer than running it.
+const WISH = raw(`wish as materialized (
+  select $1::date as first_day, $2::date as last_day, $3::int as party, $4::text as type,
+    $5::tsquery as words, $6::int as after_position, $7::uuid as after_id)`);
+const wished = (name) => raw(`(select ${name} from wish)`);
+const valuesOf = ({ from, to = 'infinity', party, type, words, after = BEFORE_ALL }) => [
+  from,
+  to,
+  party,
+  type,
+  words,
+  after.position,
+  after.id,
+];
+
+const onTheDates = sql`date between ${wished('first_day')} and ${wished('last_day')}`;
+const afterCursor = (position, id) =>
+  sql`(${position}, ${id}) > (${wished('after_position')}, ${wished('after_id')})`;
+
+const productsOnTheDates = sql`
+  select product_id from offers
+  where largest_party > 0 and largest_party >= ${wished('party')} and ${onTheDates}
+    and (type = ${wished('type')}) is not false`;
+
+const cheapestOffer = sql`
+  select prices[${wished('party')}] as price, date, nights from offers
+  where product_id = e.product_id and ${onTheDates} and largest_party >= ${wished('party')}
+  order by 1, 2, 3 limit 1`;
+
+/** The entries that may match, each with its `position`, read from the end that `start` names. */
+function entries({ start, sort, hasWords }) {
+  const all = sql`select product_id, ${raw(`by_${sort}`)} as position from search_entries`;
+  // The function behind @@ can't use the word index, so the other index is the one that is read.
+  const matching = hasWords ? sql`ts_match_vq(words, ${wished('words')})` : sql`true`;
+  return {
+    order: sql`${all} where ${matching}`,
+    words: sql`${all} where words @@ ${wished('words')} order by 2, 1`,
+    dates: sql`${all} where product_id = any(array(${productsOnTheDates})) and ${matching} order by 2, 1`,
+  }[start];
+}
+
+const bookable = (shape, position) => sql`
+  select e.product_id, ${position} as position, o.price, o.date, o.nights
+  from (${entries(shape)}) e, lateral (${cheapestOffer}) o
+  where ${afterCursor(position, sql`e.product_id`)}`;
+
+const firstBookable = (shape, position) =>
+  sql`${bookable(shape, position)} order by e.position, e.product_id limit ${oneMoreThanAPage}`;
+
+// No offer is under its product's list price. So a page of those with the lowest list prices
+// shows how high a list price can be and still belong on the true page.
+const cheapestOfEntries = (shape) => sql`
+  ${bookable(shape, sql`o.price`)}
+    and e.position <= (select max(price) from (${firstBookable(shape, sql`o.price`)}) likely)
+  order by o.price, e.product_id limit ${oneMoreThanAPage}`;
+
+/** Steps up the party's price index, each time to the next offer of a product not yet met. */
+function cheapestOfAll({ party, hasType }) {
+  const price = raw(`prices[${party}]`);
+  const types = hasType ? [wished('type')] : PRODUCT_TYPES.map((type) => raw(`'${type}'`));
+  const nextOf = (type) => sql`(
+    select ${price} as price, product_id from offers
+    where type = ${type} and ${price} is not null and ${onTheDates}
+      and (${price}, product_id) > (step.price, step.product_id) and product_id <> all(step.met)
+    order by 1, 2 limit 1)`;
+  return sql`
+    with recursive step (price, product_id, met) as (
+      select after_position, after_id, array[after_id] from wish
+      union all
+      select next.price, next.product_id, step.met || next.product_id
+      from step, lateral (
+        select * from (${join(types.map(nextOf), ' union all ')}) heads order by 1, 2 limit 1) next)
+    select e.product_id, o.price as position, o.price, o.date, o.nights
+    from step e, lateral (${cheapestOffer}) o
+    where o.price = e.price and e.product_id <> ${wished('after_id')} limit ${oneMoreThanAPage}`;
+}
+
+function hits(shape) {
+  if (shape.sort !== 'price') return firstBookable(shape, sql`e.position`);
+  return shape.start === 'prices' ? cheapestOfAll(shape) : cheapestOfEntries(shape);
+}
+
+const pageText = memoize(
+  (shape) => {
+    const lang = inLanguage(shape.language);
+    const cards = sql`
+      select card.*, hit.price as price_from, hit.date, hit.nights, hit.position
+      from (${hits(shape)}) hit, lateral (
+        select p.id, p.type, p.name ->> ${lang} as name, d.name ->> ${lang} as destination_name,
+          d.country ->> ${lang} as country, p.rating, p.media_urls, d.photo_url as place_photo_url
+        from products p join destinations d on d.id = p.destination_id
+        where p.id = hit.product_id limit 1) card
+      order by hit.position, hit.product_id`;
+    return sql`with ${WISH} select ${asArray(cards)} as cards`.text;
+  },
+  { getCacheKey: (shape) => Object.values(shape).join() },
+);
+
+/**
+ * One more than a page of cards. `start` says what is read first: the few entries with the
+ * `words`, the few offers on the `dates`, all offers by their `prices`, or all entries in `order`.
+ */
+export async function findPage(db, wish, { start, sort, language }) {
+  const filters =
+    start === 'prices'
+      ? { party: wish.party, hasType: Boolean(wish.type) }
+      : { hasWords: Boolean(wish.words) };
+  const text = pageText({ start, sort, language, ...filters });
+  return (await db.one({ text, values: valuesOf(wish) })).cards;
+}
+
+const countText = sql`
+  with ${WISH}
+  select count(*) from (${productsOnTheDates} order by date limit ${raw(String(FEW_OFFERS))}) few`
+  .text;
+
+/** How many offers suit the party, dates and type, counting no further than `FEW_OFFERS`. */
+export const countOffers = async (db, wish) =>
+  (await db.one({ text: countText, values: valuesOf(wish) })).count;
