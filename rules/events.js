@@ -11,6 +11,7 @@ export const EVENTS = {
   messageDelivered: 'message.delivered',
   messageNew: 'message.new',
   threadAnswered: 'thread.answered',
+  threadChanged: 'thread.changed',
   threadClosed: 'thread.closed',
   threadEscalated: 'thread.escalated',
 };

@@ -21,6 +21,7 @@ create table threads (
     on update cascade on delete cascade
 );
 create index on threads (destination_id, status, handled_at);
+create index on threads (first_unanswered_at) where status = 'open' and escalated_at is null;
 
 create table messages (
   id uuid not null default gen_random_uuid(),
