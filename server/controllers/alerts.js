@@ -3,31 +3,56 @@
 // It goes out both by socket and by push under one id, so that the app can show it once.
 import { randomUUID } from 'node:crypto';
 
+import { HOUR } from '@solferd/rules/dates.js';
 import { EVENTS } from '@solferd/rules/events.js';
+import { mapValues } from 'es-toolkit';
 
 import { publish, rooms } from '../models/events.js';
 import { inEachLanguage } from '../texts/languages.js';
+import { fromNow } from '../time.js';
 
-async function send({ db, queue, push }, audiences, { topic, path, text }) {
-  if (audiences.length === 0) return;
-  const texts = inEachLanguage(text);
-  const deliveries = audiences.map((audience) => ({
-    ...audience,
-    alert: { id: randomUUID(), topic, path, texts },
+// Keeps an alert within both NOTIFY's and Apple's size limits.
+const MAX_CHARACTERS = 240;
+// After an outage, news of a gate that has changed again since would mislead.
+const WORTH_PUSHING_FOR = 2 * HOUR;
+
+function shorten(words) {
+  const characters = [...words];
+  if (characters.length <= MAX_CHARACTERS) return words;
+  return `${characters.slice(0, MAX_CHARACTERS - 1).join('')}…`;
+}
+
+/** Sends many alerts at once. Each also names its `booking_id`, or its guides' `destination_id`. */
+export async function sendAlerts(context, alerts) {
+  if (alerts.length === 0) return;
+  const { db, queue, push } = context;
+  const deliveries = alerts.map(({ booking_id, destination_id, topic, path, text }) => ({
+    booking_id,
+    destination_id,
+    expires_at: fromNow(context, WORTH_PUSHING_FOR),
+    alert: {
+      id: randomUUID(),
+      topic,
+      path,
+      texts: inEachLanguage((language) => mapValues(text(language), shorten)),
+    },
   }));
   await publish(
     db,
-    deliveries.map(({ room, alert }) => ({ rooms: [room], type: EVENTS.alert, data: alert })),
+    deliveries.map(({ booking_id, destination_id, alert }) => ({
+      rooms: [booking_id ? rooms.booking(booking_id) : rooms.guides(destination_id)],
+      type: EVENTS.alert,
+      data: alert,
+    })),
   );
   if (push) await queue.add(db, 'push', deliveries);
 }
 
 export const alertBookings = (context, bookingIds, alert) =>
-  send(
+  sendAlerts(
     context,
-    bookingIds.map((id) => ({ booking_id: id, room: rooms.booking(id) })),
-    alert,
+    bookingIds.map((booking_id) => ({ ...alert, booking_id })),
   );
 
-export const alertGuides = (context, destinationId, alert) =>
-  send(context, [{ destination_id: destinationId, room: rooms.guides(destinationId) }], alert);
+export const alertGuides = (context, destination_id, alert) =>
+  sendAlerts(context, [{ ...alert, destination_id }]);
