@@ -1,19 +1,64 @@
-import { uniq } from 'es-toolkit';
+import { msOf } from '@solferd/rules/dates.js';
+import { flightNews } from '@solferd/rules/flightNews.js';
+import { keyBy, uniq } from 'es-toolkit';
 
 import { findBookingsOnFlights, retimeBookings, touchBookings } from '../models/bookings.js';
-import { updateFlightStatus, upsertFlights } from '../models/flights.js';
+import {
+  dropOvertakenDelays,
+  findFlightFollowers,
+  lockFlights,
+  updateFlightStatus,
+  upsertFlights,
+} from '../models/flights.js';
+import { flightNotice } from '../texts/travel.js';
+import { sendAlerts } from './alerts.js';
 
-async function followFlights({ db }, flightIds) {
-  const bookingIds = uniq(
-    (await findBookingsOnFlights(db, flightIds)).map((leg) => leg.booking_id),
+const idOf = ({ id }) => id;
+
+const flightsById = async (db, ids) => keyBy(await lockFlights(db, ids), idOf);
+
+async function alertPassengers(tx, before, after) {
+  const now = tx.clock.now();
+  const newsOf = (id) => before[id] && flightNews(before[id], after[id], now);
+  const followers = await findFlightFollowers(tx.db, Object.keys(after).filter(newsOf), now);
+  await sendAlerts(
+    tx,
+    followers.map(({ booking_id, flight_id }) => ({
+      booking_id,
+      topic: 'travel',
+      path: '/flights',
+      text: (language) => flightNotice(newsOf(flight_id), after[flight_id], language),
+    })),
   );
-  await retimeBookings(db, bookingIds);
-  await touchBookings(db, bookingIds);
-  return flightIds;
 }
 
-export const saveFlights = async (tx, records) =>
-  followFlights(tx, await upsertFlights(tx.db, records));
+async function followChanges(tx, before, changedIds) {
+  if (changedIds.length === 0) return changedIds;
+  const { db } = tx;
+  await dropOvertakenDelays(db, changedIds);
+  const legs = await findBookingsOnFlights(db, changedIds);
+  const bookingIds = uniq(legs.map((leg) => leg.booking_id));
+  await retimeBookings(db, bookingIds);
+  await touchBookings(db, bookingIds);
+  await alertPassengers(tx, before, await flightsById(db, uniq(legs.map((leg) => leg.flight_id))));
+  return changedIds;
+}
 
-export const saveFlightStatus = async (tx, records) =>
-  followFlights(tx, await updateFlightStatus(tx.db, records));
+export async function saveFlights(tx, records) {
+  const before = await flightsById(tx.db, records.map(idOf));
+  const flights = records.map((flight) => {
+    const stored = before[flight.id];
+    const moved = stored && msOf(stored.scheduled_dep) !== msOf(flight.scheduled_dep);
+    return {
+      ...flight,
+      rescheduled_at: moved ? flight.updated_at : (stored?.rescheduled_at ?? null),
+    };
+  });
+  return followChanges(tx, before, await upsertFlights(tx.db, flights));
+}
+
+export async function saveFlightStatus(tx, records) {
+  const reports = records.map((record) => ({ ...record, id: record.flight_id }));
+  const before = await flightsById(tx.db, reports.map(idOf));
+  return followChanges(tx, before, await updateFlightStatus(tx.db, reports));
+}

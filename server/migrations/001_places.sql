@@ -115,6 +115,8 @@ create table flights (
   status text not null default 'scheduled'
     check (status in ('scheduled', 'delayed', 'boarding', 'departed', 'landed', 'cancelled')),
   schedule_updated_at timestamptz not null,
+  -- When the schedule last moved the departure.
+  rescheduled_at timestamptz,
   status_updated_at timestamptz,
   updated_at timestamptz
     generated always as (greatest(schedule_updated_at, status_updated_at)) stored

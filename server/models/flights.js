@@ -1,8 +1,17 @@
-// Both writes pass over a row that is older than what is stored, and answer the ids that changed.
 import sql from 'sql-template-tag';
 
+import { followsTrip } from './audience.js';
 import { asRowsOf, upsertRows } from './rows.js';
 
+/** Two imports of one flight take turns, so that only one of them sees it change. */
+export const lockFlights = (db, ids) =>
+  db.all(sql`
+    select f.id, f.flight_no, f.status, f.gate, f.scheduled_dep, f.rescheduled_at, f.latest_dep,
+      f.latest_arr, origin.city as from_city, origin.time_zone as from_zone
+    from flights f join airports origin on origin.iata = f.from_iata
+    where f.id = any(${ids}) order by f.id for no key update of f`);
+
+/** Passes over rows that are older than what is stored, and answers the ids that changed. */
 export const upsertFlights = (db, records) =>
   upsertRows(
     db,
@@ -11,14 +20,27 @@ export const upsertFlights = (db, records) =>
     { when: sql`excluded.schedule_updated_at >= flights.schedule_updated_at` },
   );
 
-export async function updateFlightStatus(db, records) {
-  const reports = records.map((record) => ({ ...record, id: record.flight_id }));
+/** Takes each flight's newest report, unless a newer is stored. Answers the ids that changed. */
+export async function updateFlightStatus(db, reports) {
   const changed = await db.all(sql`
     update flights f set status = r.status, terminal = r.terminal, gate = r.gate,
       reported_dep = r.latest_dep, status_updated_at = r.updated_at,
       reported_arr = coalesce(r.latest_arr, r.latest_dep + (f.scheduled_arr - f.scheduled_dep))
-    from ${asRowsOf('flights', reports)} r
+    from (
+      select distinct on (id) * from ${asRowsOf('flights', reports)} order by id, updated_at desc) r
     where f.id = r.id and (f.status_updated_at < r.updated_at) is not false
     returning f.id`);
   return changed.map(({ id }) => id);
 }
+
+/** A delay that was reported before the flight was rescheduled counted from the old time. */
+export const dropOvertakenDelays = (db, ids) =>
+  db.run(sql`
+    update flights set status = 'scheduled', reported_dep = null, reported_arr = null
+    where id = any(${ids}) and status_updated_at < rescheduled_at
+      and status in ('scheduled', 'delayed')`);
+
+export const findFlightFollowers = (db, flightIds, now) =>
+  db.all(sql`
+    select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
+    where l.flight_id = any(${flightIds}) and ${followsTrip(now)}`);
