@@ -25,8 +25,14 @@ const SHAPES = {
   trip: z.object({
     data: z.object({ booking: z.object({}), destination: z.object({}) }).nullable(),
   }),
+  threads: z.record(
+    z.string(),
+    z.object({ thread: z.object({ last_number: z.int() }).nullable(), draft: z.string() }),
+  ),
   queue: z.array(z.object({ client_id: z.string(), kind: z.string(), data: z.object({}) })),
 };
+
+const PAGE = z.array(z.object({ number: z.int(), text: z.string(), sent_at: z.iso.datetime() }));
 
 export const isOurKey = (key) => key.startsWith(ROOT);
 
@@ -70,7 +76,7 @@ export function stateFrom(pairs, initial) {
     const prefix = `${ROOT}${id}/${PAGED}/`;
     const pages = pairs
       .filter(([key]) => key.startsWith(prefix))
-      .map(([key, text]) => [key.slice(prefix.length), read(text, [])]);
+      .map(([key, text]) => [key.slice(prefix.length), read(text, [], PAGE)]);
     return {
       ...readAll(`${ROOT}${id}/`, Object.keys(EMPTY_POCKET), EMPTY_POCKET),
       [PAGED]: Object.fromEntries(pages),
