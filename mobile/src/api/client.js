@@ -3,7 +3,7 @@ import axios from 'axios';
 /** Our server gave no answer: there is no connection, or something else answered in its place. */
 export const UNREACHABLE = 'unreachable';
 
-const failure = (problem) => Object.assign(new Error(problem.code), { problem });
+export const failure = (problem) => Object.assign(new Error(problem.code), { problem });
 
 /** Any error as plain data with a `code`, and for the server's own, its `status` and details. */
 export const problemOf = (error) => error.problem ?? { code: 'unknown' };
