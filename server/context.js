@@ -7,7 +7,7 @@ import { createLog } from './log.js';
 
 /**
  * What every use case takes as its first argument: `settings`, `db`, `queue`, `log`, and the
- * parts handed in (`clock`, `mail`, `sms`, `cards`, and if there are any, `forecasts` and `push`).
+ * parts handed in (`clock`, `mail`, `sms`, `cards`, and any of `pictures`, `forecasts` and `push`).
  */
 export async function openContext({ settings, log = createLog(settings.LOG_LEVEL), ...parts }) {
   await migrate(settings.DATABASE_URL, log);

@@ -3,6 +3,7 @@ import dotenv from 'dotenv';
 import { createCardGateway } from './gateways/cards.js';
 import { createForecastGateway } from './gateways/forecasts.js';
 import { createMailGateway } from './gateways/mail.js';
+import { createPictureGateway } from './gateways/pictures.js';
 import { createPushGateway } from './gateways/push.js';
 import { createSmsGateway } from './gateways/sms.js';
 import { startServer, stopOnSignal } from './server.js';
@@ -18,6 +19,7 @@ try {
     mail: createMailGateway(settings),
     sms: createSmsGateway(settings),
     cards: createCardGateway(settings),
+    pictures: createPictureGateway(),
     forecasts: settings.FORECAST_URL && createForecastGateway(settings),
     push: settings.PUSH_URL && createPushGateway(settings),
   });

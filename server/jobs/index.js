@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@solferd/rules/dates.js';
 
 import { escalateOverdue } from '../controllers/escalation.js';
+import { refreshGuidebooks } from '../controllers/guidebook/editions.js';
 import { clearExpired } from '../controllers/housekeeping.js';
 import { releaseLapsedHolds, settlePendingPayments } from '../controllers/payments/sweeps.js';
 import { payRefunds } from '../controllers/payments/refunds.js';
@@ -16,6 +17,7 @@ const SWEEPS = [
   { run: payRefunds, every: 5000 },
   { run: escalateOverdue, every: 5000 },
   { run: eraseDueContacts, every: 10 * MINUTE },
+  { run: refreshGuidebooks, every: 10 * MINUTE },
   { run: clearExpired, every: 10 * MINUTE },
 ];
 

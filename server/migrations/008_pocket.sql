@@ -11,14 +11,16 @@ create table guide_entries (
 );
 create index on guide_entries (destination_id);
 
--- The newest zip of each guidebook. `version` is a hash of all that it was built from.
+-- The newest zip of each guidebook.
 create table guidebooks (
   destination_id uuid not null references destinations,
   language text not null,
+  -- Hashes: of the rows that it was built from, and of all that it holds.
+  source text not null,
   version text not null,
   zip bytea not null,
-  -- Set when a picture couldn't be fetched, and is worth another try.
-  rebuild_at timestamptz,
+  -- A picture can change, or come back, with no change to a row.
+  rebuild_at timestamptz not null,
   primary key (destination_id, language)
 );
 -- Pictures don't compress.
