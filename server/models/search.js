@@ -9,7 +9,11 @@ export const PAGE_SIZE = 20;
 export const FEW_OFFERS = 600;
 
 const BEFORE_ALL = { position: -(2 ** 31), id: NIL };
-const oneMoreThanAPage = raw(String(PAGE_SIZE + 1));
+
+// A limit that the planner can't see makes it choose a plan that starts fast and can stop early.
+const atMost = (count) => raw(`(select ${count})`);
+const oneMoreThanAPage = atMost(PAGE_SIZE + 1);
+const asManyAsAsked = atMost('null::int');
 
 // Read through this, the values are hidden from the planner. It then plans each shape of query
 // once, where planning it for each search would take longer than running it.
@@ -53,44 +57,45 @@ function entries({ start, sort, hasWords }) {
   }[start];
 }
 
-const bookable = (shape, position) => sql`
+const bookable = (products, position) => sql`
   select e.product_id, ${position} as position, o.price, o.date, o.nights
-  from (${entries(shape)}) e, lateral (${cheapestOffer}) o
+  from (${products}) e, lateral (${cheapestOffer}) o
   where ${afterCursor(position, sql`e.product_id`)}`;
 
-const firstBookable = (shape, position) =>
-  sql`${bookable(shape, position)} order by e.position, e.product_id limit ${oneMoreThanAPage}`;
+const inEntryOrder = (select, limit) =>
+  sql`${select} order by e.position, e.product_id limit ${limit}`;
 
 // No offer is under its product's list price. So a page of those with the lowest list prices
 // shows how high a list price can be and still belong on the true page.
-const cheapestOfEntries = (shape) => sql`
-  ${bookable(shape, sql`o.price`)}
-    and e.position <= (select max(price) from (${firstBookable(shape, sql`o.price`)}) likely)
-  order by o.price, e.product_id limit ${oneMoreThanAPage}`;
+function cheapestOfEntries(shape) {
+  const all = bookable(entries(shape), sql`o.price`);
+  const ceiling = sql`select max(price) from (${inEntryOrder(all, oneMoreThanAPage)}) likely`;
+  const contenders = inEntryOrder(sql`${all} and e.position <= (${ceiling})`, asManyAsAsked);
+  return sql`select * from (${contenders}) contenders order by price, product_id limit ${oneMoreThanAPage}`;
+}
 
-/** Steps up the party's price index, each time to the next offer of a product not yet met. */
+// This reads up the party's price index. Unlike DISTINCT, a recursive UNION drops a product's
+// dearer offers as they come, and so can stop when the page is full.
 function cheapestOfAll({ party, hasType }) {
   const price = raw(`prices[${party}]`);
   const types = hasType ? [wished('type')] : PRODUCT_TYPES.map((type) => raw(`'${type}'`));
-  const nextOf = (type) => sql`(
+  const offersOf = (type) => sql`(
     select ${price} as price, product_id from offers
     where type = ${type} and ${price} is not null and ${onTheDates}
-      and (${price}, product_id) > (step.price, step.product_id) and product_id <> all(step.met)
-    order by 1, 2 limit 1)`;
-  return sql`
-    with recursive step (price, product_id, met) as (
-      select after_position, after_id, array[after_id] from wish
-      union all
-      select next.price, next.product_id, step.met || next.product_id
-      from step, lateral (
-        select * from (${join(types.map(nextOf), ' union all ')}) heads order by 1, 2 limit 1) next)
-    select e.product_id, o.price as position, o.price, o.date, o.nights
-    from step e, lateral (${cheapestOffer}) o
-    where o.price = e.price and e.product_id <> ${wished('after_id')} limit ${oneMoreThanAPage}`;
+      and ${afterCursor(price, sql`product_id`)}
+    order by 1, 2 limit ${asManyAsAsked})`;
+  const products = sql`
+    with recursive met as (
+      (select product_id from (${join(types.map(offersOf), ' union all ')}) offered
+        order by price, product_id limit ${asManyAsAsked})
+      union select product_id from met)
+    select product_id from met`;
+  return sql`${bookable(products, sql`o.price`)} limit ${oneMoreThanAPage}`;
 }
 
 function hits(shape) {
-  if (shape.sort !== 'price') return firstBookable(shape, sql`e.position`);
+  if (shape.sort !== 'price')
+    return inEntryOrder(bookable(entries(shape), sql`e.position`), oneMoreThanAPage);
   return shape.start === 'prices' ? cheapestOfAll(shape) : cheapestOfEntries(shape);
 }
 
@@ -125,8 +130,7 @@ export async function findPage(db, wish, { start, sort, language }) {
 
 const countText = sql`
   with ${WISH}
-  select count(*) from (${productsOnTheDates} order by date limit ${raw(String(FEW_OFFERS))}) few`
-  .text;
+  select count(*) from (${productsOnTheDates} order by date limit ${atMost(FEW_OFFERS)}) few`.text;
 
 /** How many offers suit the party, dates and type, counting no further than `FEW_OFFERS`. */
 export const countOffers = async (db, wish) =>
