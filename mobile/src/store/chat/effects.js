@@ -1,1 +1,92 @@
-export function watchChat(_listen) {}
+import { isAnyOf } from '@reduxjs/toolkit';
+import { EVENTS } from '@solferd/rules/events.js';
+
+import { OWN_THREAD } from '../../api/chat';
+import { problemOf } from '../../api/client';
+import { LINK_LOST } from '../../api/realtime';
+import { selectAccount } from '../accounts/slice';
+import { frameOf } from '../connection/slice';
+import { forAccount, refreshWanted, selectPocket } from '../pocket';
+import { EMPTY_POCKET } from '../pockets';
+import { selectGap, selectMessages, threadDropped, threadFailed, threadWanted } from './slice';
+import { fetchMessages, inboxOutdated, takeNews } from './thunks';
+
+const INBOX_PACE = 300;
+
+const isNews = isAnyOf(
+  ...[
+    EVENTS.messageNew,
+    EVENTS.threadAnswered,
+    EVENTS.threadChanged,
+    EVENTS.threadClosed,
+    EVENTS.threadEscalated,
+  ].map(frameOf),
+);
+
+// Where no socket gets through, each failed try is the cue to ask instead.
+const isCue = (action, link) =>
+  refreshWanted.match(action) ||
+  (frameOf(LINK_LOST).match(action) && link?.account === action.meta.account);
+
+const isGuide = (state, account) => selectAccount(state, account)?.role === 'guide';
+const pocketOf = (state, account) => selectPocket(state, account) ?? EMPTY_POCKET;
+
+export function watchChat(listen) {
+  // Each account's latest `threadWanted`. A guide's phone follows only that thread.
+  const wishes = {};
+  const followedBy = (state, account) =>
+    isGuide(state, account) ? wishes[account]?.payload.key : OWN_THREAD;
+
+  let inboxTimer;
+  function renewInbox(dispatch) {
+    inboxTimer ??= setTimeout(() => {
+      inboxTimer = undefined;
+      dispatch(inboxOutdated());
+    }, INBOX_PACE);
+  }
+
+  listen({
+    actionCreator: threadWanted,
+    async effect(wish, { dispatch, getState }) {
+      const { key } = wish.payload;
+      const { account } = wish.meta;
+      wishes[account] = wish;
+      const asked = new Set();
+      let after = selectMessages(pocketOf(getState(), account), key)[0]?.number;
+      try {
+        while (after !== null && !asked.has(after) && wishes[account] === wish) {
+          asked.add(after);
+          await dispatch(fetchMessages(key, after, account));
+          after = selectGap(pocketOf(getState(), account), key);
+        }
+      } catch (error) {
+        const problem = problemOf(error);
+        if (problem.code === 'not_found') dispatch(forAccount(account, threadDropped({ key })));
+        if (wishes[account] === wish) dispatch(forAccount(account, threadFailed({ key, problem })));
+      }
+    },
+  });
+
+  listen({
+    matcher: isAnyOf(refreshWanted, frameOf(LINK_LOST)),
+    effect(action, { dispatch, getState, extra }) {
+      if (!isCue(action, extra.link)) return;
+      const { account } = action.meta;
+      const key = followedBy(getState(), account);
+      if (key) dispatch(forAccount(account, threadWanted({ key })));
+      if (isGuide(getState(), account)) renewInbox(dispatch);
+    },
+  });
+
+  listen({
+    matcher: isNews,
+    effect({ payload: news, meta: { account } }, { dispatch, getState }) {
+      if (isGuide(getState(), account)) renewInbox(dispatch);
+      const key = followedBy(getState(), account);
+      if (key !== OWN_THREAD && key !== news.thread.id) return;
+      dispatch(takeNews(key, news, account));
+      if (selectGap(pocketOf(getState(), account), key) !== null)
+        dispatch(forAccount(account, threadWanted({ key })));
+    },
+  });
+}

@@ -6,7 +6,7 @@ import { onlineChanged, selectOnline } from '../connection/slice';
 import { sendListEdit } from '../lists/thunks';
 import { restored } from '../persistence';
 import { forAccount, refreshWanted, selectPocket } from '../pocket';
-import { entryRefused, entryRemoved, queued } from './slice';
+import { entryMarked, entryRemoved, queued } from './slice';
 
 // By kind: `(entry, account)` gives a thunk that sends it and stores the server's answer.
 const SENDERS = { message: sendMessage, listEdit: sendListEdit };
@@ -25,7 +25,7 @@ async function drain(account, { dispatch, getState, extra }) {
     } catch (error) {
       const problem = problemOf(error);
       if (!isFinal(problem)) return false;
-      dispatch(forAccount(account, entryRefused({ client_id, refusal: problem.code })));
+      dispatch(forAccount(account, entryMarked({ client_id, refusal: problem.code })));
     }
   }
   return true;

@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
 // What was written on this phone and the server hasn't yet acknowledged, oldest first. An entry is
-// `{ client_id, kind, data, created_at }`, and has a `refusal` (a code) once refused for good.
+// `{ client_id, kind, data, created_at }`. It can be marked as `sent` while it awaits its receipt,
+// and gets a `refusal` (a code) once refused for good.
 export const queueSlice = createSlice({
   name: 'queue',
   initialState: [],
@@ -13,11 +14,11 @@ export const queueSlice = createSlice({
       }),
       reducer: (queue, { payload: entry }) => [...queue, entry],
     },
-    entryRefused: (queue, { payload: { client_id, refusal } }) =>
-      queue.map((entry) => (entry.client_id === client_id ? { ...entry, refusal } : entry)),
+    entryMarked: (queue, { payload: marks }) =>
+      queue.map((entry) => (entry.client_id === marks.client_id ? { ...entry, ...marks } : entry)),
     entryRemoved: (queue, { payload: clientId }) =>
       queue.filter((entry) => entry.client_id !== clientId),
   },
 });
 
-export const { queued, entryRefused, entryRemoved } = queueSlice.actions;
+export const { queued, entryMarked, entryRemoved } = queueSlice.actions;

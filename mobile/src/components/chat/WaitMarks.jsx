@@ -1,0 +1,42 @@
+import { msUntilNextMinute } from '@solferd/rules/countdown.js';
+import { MINUTE } from '@solferd/rules/dates.js';
+import { replyClock } from '@solferd/rules/replyClock.js';
+
+import { useClock } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
+import { Row } from '../Layout';
+import { Pill } from '../Pill';
+
+const STATUS_LOOKS = {
+  open: { icon: 'chat-question-outline', tone: 'navy' },
+  answered: { icon: 'check', tone: 'good' },
+  closed: { icon: 'archive-outline', tone: 'navy' },
+};
+
+/** The thread's reply clock with the `minutes` that it has run, renewed as they change. */
+export function useWait(thread, booking) {
+  const clockAt = (instant) => replyClock(thread, booking, instant);
+  const now = useClock((last) => last + msUntilNextMinute(clockAt(last)?.since ?? 0, last));
+  const clock = clockAt(now);
+  return clock && { ...clock, minutes: Math.max(0, Math.floor((now - clock.since) / MINUTE)) };
+}
+
+/** For the guides: how long a thread has waited, or with no clock running, its status. */
+export function WaitMarks({ thread, booking }) {
+  const { t, duration } = useWords();
+  const wait = useWait(thread, booking);
+  return (
+    <Row gap="xs" wrap>
+      {wait ? (
+        <Pill
+          icon={wait.urgent ? 'alert-circle' : 'clock-outline'}
+          tone={wait.urgent ? 'bad' : 'navy'}
+          label={t(wait.urgent ? 'inbox.urgent' : 'inbox.waited', { time: duration(wait.minutes) })}
+        />
+      ) : (
+        <Pill {...STATUS_LOOKS[thread.status]} label={t(`inbox.status.${thread.status}`)} />
+      )}
+      {thread.escalated_at && <Pill icon="bell-ring" tone="bad" label={t('inbox.escalated')} />}
+    </Row>
+  );
+}
