@@ -13,7 +13,7 @@ export async function openContext({ settings, log = createLog(settings.LOG_LEVEL
   await migrate(settings.DATABASE_URL, log);
   const db = openDatabase(settings.DATABASE_URL, { size: settings.DATABASE_POOL_SIZE, log });
   const queue = await openQueue(db, log);
-  const secret = createSecretKey(settings.TOKEN_SECRET, 'utf8');
+  const secret = settings.TOKEN_SECRET && createSecretKey(settings.TOKEN_SECRET, 'utf8');
   return { ...parts, settings, log, db, queue, secret };
 }
 

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 const required = z.string({ error: 'is missing' });
@@ -56,6 +57,10 @@ function read(environment, shape) {
 
 export const readSettings = (environment, more = {}) =>
   read(environment, { ...SERVER_SETTINGS, ...more });
+
+/** For a command that has no use for the rest. */
+export const readSomeSettings = (environment, names) =>
+  read(environment, pick({ ...SERVER_SETTINGS, ...GATEWAY_SETTINGS }, names));
 
 /** The operator's payment terms, as `rules/pricing.js` takes them. */
 export const termsOf = (settings) => ({
