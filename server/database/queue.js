@@ -4,10 +4,16 @@ const QUEUES = ['mail', 'push'];
 const BATCH_SIZE = 50;
 // Retries double their wait, and so span a day or more.
 const POLICY = { retryLimit: 16, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
+// A job holds addresses and messages. A failed one stays for a day, so that the metrics show it.
+const RETENTION = {
+  archiveCompletedAfterSeconds: 60,
+  archiveFailedAfterSeconds: 24 * 60 * 60,
+  deleteAfterSeconds: 1,
+};
 
 /** Deliveries that must happen if, and only if, the transaction that causes them commits. */
 export async function openQueue(db, log) {
-  const boss = new PgBoss({ db, schedule: false, maintenanceIntervalSeconds: 15 });
+  const boss = new PgBoss({ db, schedule: false, maintenanceIntervalSeconds: 15, ...RETENTION });
   boss.on('error', (error) => log.warn({ err: error }, 'job queue failed'));
   await boss.start();
   for (const name of QUEUES) await boss.createQueue(name, POLICY);
