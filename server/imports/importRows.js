@@ -1,74 +1,88 @@
-import { chunk, mapValues, uniq } from 'es-toolkit';
-import sql, { raw } from 'sql-template-tag';
-import { z } from 'zod';
+import { chunk } from 'es-toolkit';
 
 import { transact } from '../database/pool.js';
-import { idFor } from '../models/ids.js';
+import { refreshStatistics, undoneOnFailure } from '../models/imports.js';
+import { takeTurn } from '../models/locks.js';
 import { upsertRows } from '../models/rows.js';
-import { Refusal } from '../refusal.js';
 import { kinds } from './kinds/index.js';
+import { createProblemList, faultInDatabase } from './problems.js';
+import { createRecordReader } from './records.js';
 
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
 
-function refuse(problems) {
-  const lines = problems.map(({ row, column, cause }) => `Row ${row}, ${column}: ${cause}`);
-  throw new Refusal(422, 'import_refused', lines.slice(0, 20).join('\n'), { problems });
-}
+class DryRunOver extends Error {}
 
-async function resolveReferences(db, columns, rows) {
-  for (const [name, { references }] of Object.entries(columns)) {
-    if (!references) continue;
-    const { table, as, by, id } = references;
-    const found = await db.all(sql`
-      select ${raw(by)} as ref, ${raw(id)} as id from ${raw(table)}
-      where ${raw(by)} = any(${uniq(rows.map(({ record }) => record[name]))})`);
-    const ids = new Map(found.map((row) => [row.ref, row.id]));
-    for (const { row, record } of rows) {
-      const ref = record[name];
-      if (ref !== null && !ids.has(ref))
-        refuse([{ row, column: name, cause: `"${ref}" is not among the ${table}` }]);
-      delete record[name];
-      record[as] = ids.get(ref) ?? null;
-    }
-  }
-}
+/** Answers how many changed. What the database refuses is halved until the row at fault is found. */
+async function store(tx, kind, entries, problems) {
+  if (entries.length === 0) return 0;
+  const { table, save = ({ db }, records) => upsertRows(db, table, records), after } = kind;
+  const rowOf = new Map(entries.map(({ record, row }) => [record, row]));
+  const reject = (record, column, cause) => problems.add(rowOf.get(record), column, cause);
 
-function joinLanguages(record, names) {
-  for (const name of names) {
-    const [nb, en] = [record[`${name}_nb`], record[`${name}_en`]];
-    record[name] = (nb ?? en) && { nb: nb ?? en, en: en ?? nb };
-    delete record[`${name}_nb`];
-    delete record[`${name}_en`];
-  }
-}
-
-/** Stores all the rows of one kind, or none. Answers how many there were, and how many changed. */
-export function importRows(context, kindName, values) {
-  const { table, columns, key = ['ref'], save, after } = kinds[kindName];
-  const schema = z.strictObject(mapValues(columns, (column) => column.schema));
-  const translated = uniq(Object.values(columns).flatMap((column) => column.translates ?? []));
-  const rows = values.map((value, at) => {
-    const { data, error } = schema.safeParse(value);
-    if (error)
-      refuse(
-        error.issues.map(({ path, message }) => ({ row: at + 1, column: path[0], cause: message })),
-      );
-    joinLanguages(data, translated);
-    return { row: at + 1, record: data };
-  });
-
-  return transact(context, async (tx) => {
-    let changed = 0;
-    for (const batch of chunk(rows, BATCH_SIZE)) {
-      await resolveReferences(tx.db, columns, batch);
-      const records = batch.map(({ record }) => ({
-        id: idFor(table, ...key.map((name) => record[name])),
-        ...record,
-      }));
-      const ids = await (save ? save(tx, records) : upsertRows(tx.db, table, records));
+  try {
+    return await undoneOnFailure(tx.db, async () => {
+      const ids = await save(tx, [...rowOf.keys()], reject);
       if (ids.length > 0) await after?.(tx, ids);
-      changed += ids.length;
+      return ids.length;
+    });
+  } catch (error) {
+    const fault = faultInDatabase(error, kind);
+    if (!fault) throw error;
+    if (entries.length === 1) {
+      problems.add(entries[0].row, fault.column, fault.cause);
+      return 0;
     }
-    return { rows: rows.length, changed };
-  });
+    const [first, second] = chunk(entries, Math.ceil(entries.length / 2));
+    return (await store(tx, kind, first, problems)) + (await store(tx, kind, second, problems));
+  }
 }
+
+async function storeAll(tx, kind, batches, onProgress) {
+  // Or a flight's delay could pass by the bookings that another import is just adding to it.
+  await takeTurn(tx.db, 'import');
+  const problems = createProblemList();
+  const readRecords = createRecordReader(tx.db, kind, problems);
+  const count = { rows: 0, changed: 0 };
+  let surveyed = 0;
+
+  async function survey() {
+    if (count.changed - surveyed < BATCH_SIZE) return;
+    await refreshStatistics(tx.db, BATCH_SIZE);
+    surveyed = count.changed;
+  }
+
+  for await (const batch of batches) {
+    count.changed += await store(tx, kind, await readRecords(batch), problems);
+    count.rows += batch.length;
+    onProgress?.(count.rows);
+    // A plan that was made for a small table would read all of it for every row.
+    if (count.changed >= 10 * surveyed) await survey();
+  }
+  problems.refuseIfAny();
+  await survey();
+  return count;
+}
+
+/**
+ * Stores every batch of `{ row, values }`, or nothing. Answers how many rows there were, and how
+ * many of them changed anything.
+ */
+export async function importBatches(context, kind, batches, { dryRun, onProgress } = {}) {
+  let count;
+  await transact(context, async (tx) => {
+    count = await storeAll(tx, kind, batches, onProgress);
+    if (dryRun) throw new DryRunOver();
+  }).catch((error) => {
+    if (!(error instanceof DryRunOver)) throw error;
+  });
+  return count;
+}
+
+export const inBatches = (rows) =>
+  chunk(
+    rows.map((values, at) => ({ row: at + 1, values })),
+    BATCH_SIZE,
+  );
+
+export const importRows = (context, kindName, rows) =>
+  importBatches(context, kinds[kindName], inBatches(rows));

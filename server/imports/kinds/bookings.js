@@ -2,15 +2,14 @@ import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
 import { LANGUAGES } from '@solferd/rules/languages.js';
 import { MAX_NAME_LENGTH } from '@solferd/rules/limits.js';
 
-import {
-  saveBookings,
-  saveOutsidePayments,
-  saveTravellers,
-} from '../../controllers/outsideBookings.js';
+import { cancelBookings } from '../../controllers/cancellations.js';
+import { saveBookings } from '../../controllers/outsideBookings.js';
+import { saveOutsidePayments } from '../../controllers/outsidePayments.js';
 import { saveTransfers } from '../../controllers/transfers.js';
+import { saveTravellers } from '../../controllers/travellers.js';
 import * as column from '../columns.js';
 
-const { bilingual, date, flag, money, oneOf, optional, reference, text } = column;
+const { bilingual, checked, date, flag, money, oneOf, optional, reference, text } = column;
 
 export const bookingKinds = {
   bookings: {
@@ -24,16 +23,24 @@ export const bookingKinds = {
       ...bilingual('title', optional(text())),
       ...bilingual('room_type', optional(text())),
       start_date: date,
-      end_date: date,
+      end_date: checked(
+        date,
+        ({ start_date, end_date }) => end_date < start_date && 'the trip ends before it starts',
+      ),
       start_time: optional(column.time),
       out_flight: optional(reference('flights', 'out_flight_id')),
-      home_flight: optional(reference('flights', 'home_flight_id')),
+      home_flight: checked(
+        optional(reference('flights', 'home_flight_id')),
+        (_booking, { out_flight, home_flight }) =>
+          home_flight.scheduled_dep < out_flight?.scheduled_dep &&
+          'the flight home leaves before the flight out',
+      ),
       total_amount: money,
-      deposit_amount: optional(money, 0),
+      deposit_amount: optional(money),
       balance_due_date: optional(date),
       contact_email: optional(column.email),
       contact_phone: optional(column.phone),
-      language: optional(oneOf(...LANGUAGES), 'nb'),
+      language: optional(oneOf(...LANGUAGES)),
       is_group: optional(flag, false),
       is_special: optional(flag, false),
       cancelled: optional(flag, false),
@@ -70,5 +77,16 @@ export const bookingKinds = {
       ...bilingual('place', text()),
     },
     save: saveTransfers,
+  },
+
+  cancellations: {
+    table: 'bookings',
+    key: ['booking_id'],
+    columns: { booking_number: column.booking },
+    save: (tx, records) =>
+      cancelBookings(
+        tx,
+        records.map((record) => record.booking_id),
+      ),
   },
 };

@@ -1,9 +1,14 @@
+import { msOf } from '@solferd/rules/dates.js';
+
 import { saveFlights, saveFlightStatus } from '../../controllers/flights.js';
 import * as column from '../columns.js';
 
-const { optional, text } = column;
+const { checked, instantIn, optional, text } = column;
 
 const rowNumbers = optional(column.listOf(column.integer(1, 99)), []);
+
+const arrivalFault = (departure, arrival) =>
+  msOf(arrival) <= msOf(departure) && 'the arrival is not after the departure';
 
 export const flightKinds = {
   'seat-layouts': {
@@ -15,7 +20,7 @@ export const flightKinds = {
         cell: 'text',
         schema: text(14)
           .schema.toUpperCase()
-          .regex(/^[A-Z]+( [A-Z]+)+$/),
+          .regex(/^[A-Z]+( [A-Z]+)+$/, 'not_seat_letters'),
       },
       row_count: column.integer(1, 99),
       skipped_rows: rowNumbers,
@@ -33,8 +38,11 @@ export const flightKinds = {
       flight_no: text(10),
       from_iata: column.airport('from_iata'),
       to_iata: column.airport('to_iata'),
-      scheduled_dep: column.instant,
-      scheduled_arr: column.instant,
+      scheduled_dep: instantIn(({ from_iata }) => from_iata?.time_zone),
+      scheduled_arr: checked(
+        instantIn(({ to_iata }) => to_iata?.time_zone),
+        (flight) => arrivalFault(flight.scheduled_dep, flight.scheduled_arr),
+      ),
       seat_layout: optional(column.reference('seat_layouts', 'seat_layout_id')),
       updated_at: column.instant,
     },
@@ -47,8 +55,12 @@ export const flightKinds = {
     columns: {
       flight: column.reference('flights', 'flight_id'),
       status: column.oneOf('scheduled', 'delayed', 'boarding', 'departed', 'landed', 'cancelled'),
-      latest_dep: optional(column.instant),
-      latest_arr: optional(column.instant),
+      latest_dep: optional(instantIn(({ flight }) => flight?.from_zone)),
+      latest_arr: checked(
+        optional(instantIn(({ flight }) => flight?.to_zone)),
+        (report, { flight }) =>
+          arrivalFault(report.latest_dep ?? flight?.scheduled_dep, report.latest_arr),
+      ),
       terminal: optional(text(10)),
       gate: optional(text(10)),
       updated_at: column.instant,

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@solferd/rules/languages.js';
 import { MAX_NAME_LENGTH } from '@solferd/rules/limits.js';
 
-import { upsertRows } from '../../models/rows.js';
+import { saveGuides } from '../../controllers/staff.js';
 import * as column from '../columns.js';
 
 export const guideKinds = {
@@ -15,15 +15,6 @@ export const guideKinds = {
       language: column.optional(column.oneOf(...LANGUAGES), 'nb'),
       active: column.optional(column.flag, true),
     },
-    save: ({ db }, records) =>
-      upsertRows(
-        db,
-        'users',
-        records.map(({ ref: _ref, email, ...guide }) => ({
-          ...guide,
-          role: 'guide',
-          contact_email: email,
-        })),
-      ),
+    save: saveGuides,
   },
 };

@@ -10,7 +10,8 @@ import { placeKinds } from './places.js';
  *
  * - `table` and `columns`
  * - `key`: the stored columns that make its id, if not `ref`
- * - `save(tx, records)`, where a plain upsert won't do. It answers the ids that changed
+ * - `save(tx, records, reject)`, where a plain upsert won't do. It answers the ids that changed,
+ *   and calls `reject(record, column, cause)` for what it won't store
  * - `after(tx, ids)`, for what follows from a change
  */
 export const kinds = {

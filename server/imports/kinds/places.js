@@ -1,11 +1,23 @@
 import { refreshSearchWords } from '../../controllers/search/entries.js';
-import { touchContent } from '../../models/bookings.js';
+import { retimeBookings, touchBookings, touchContent } from '../../models/bookings.js';
+import { findBookingsToRetime } from '../../models/outsideBookings.js';
 import { upsertRows } from '../../models/rows.js';
 import * as column from '../columns.js';
 
 const { bilingual, listOf, optional, text } = column;
 
 const monthlyTemperatures = optional(listOf(column.decimal(-60, 60), 12));
+
+/** Saves places whose column `clock` sets the times of the bookings that name them in `link`. */
+const saveAndRetime =
+  (place) =>
+  async ({ db }, records) => {
+    const bookingIds = await findBookingsToRetime(db, place, records);
+    const changed = await upsertRows(db, place.table, records);
+    await retimeBookings(db, bookingIds);
+    await touchBookings(db, bookingIds);
+    return changed;
+  };
 
 export const placeKinds = {
   airports: {
@@ -43,6 +55,7 @@ export const placeKinds = {
       ...bilingual('guide_page_title', optional(text())),
       ...bilingual('guide_intro', optional(column.prose)),
     },
+    save: saveAndRetime({ table: 'destinations', link: 'destination_id', clock: 'time_zone' }),
     async after(tx, destinationIds) {
       await refreshSearchWords(tx, { destinationIds });
       await touchContent(tx.db);
@@ -89,6 +102,7 @@ export const placeKinds = {
       check_out: optional(column.time, '11:00'),
       photo_url: optional(column.mediaUrl),
     },
+    save: saveAndRetime({ table: 'hotels', link: 'hotel_id', clock: 'check_in' }),
     async after(tx, hotelIds) {
       await refreshSearchWords(tx, { hotelIds });
       await touchContent(tx.db);

@@ -1,0 +1,63 @@
+import { readFile } from 'node:fs/promises';
+
+import { Argument, program } from 'commander';
+import dotenv from 'dotenv';
+
+import { closeContext, openContext } from '../context.js';
+import { importFile } from '../imports/importFile.js';
+import { kinds } from '../imports/kinds/index.js';
+import { withdrawals } from '../imports/withdrawals.js';
+import { Refusal } from '../refusal.js';
+import { readSomeSettings, SettingsError } from '../settings.js';
+
+const SETTINGS = [
+  'DATABASE_URL',
+  'DATABASE_POOL_SIZE',
+  'BALANCE_DUE_DAYS',
+  'PUSH_URL',
+  'LOG_LEVEL',
+];
+
+const onProgress = (rows) =>
+  process.stderr.write(`Rows read: ${rows}${process.stderr.isTTY ? '\r' : '\n'}`);
+
+async function run(kindName, path, { withdraw, ...options }) {
+  const kind = (withdraw ? withdrawals : kinds)[kindName];
+  if (!kind) program.error(`Only these can be withdrawn: ${Object.keys(withdrawals).join(', ')}.`);
+  const settings = readSomeSettings(process.env, SETTINGS);
+  const bytes = await readFile(path);
+
+  // Mail and pushes are only queued here. The server delivers them.
+  const context = await openContext({
+    settings,
+    clock: { now: () => new Date() },
+    push: Boolean(settings.PUSH_URL),
+  });
+  try {
+    const { rows, changed } = await importFile(context, kind, bytes, { ...options, onProgress });
+    const outcome = `Rows read: ${rows}. ${withdraw ? 'Withdrawn' : 'New or changed'}: ${changed}.`;
+    console.log(options.dryRun ? `${outcome} This was a dry run, so nothing was stored.` : outcome);
+  } finally {
+    await closeContext(context);
+  }
+}
+
+dotenv.config({ quiet: true });
+
+await program
+  .name('npm run import --')
+  .description('Stores every row of a file, or none. See docs/importing.md.')
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(Object.keys(kinds)))
+  .argument('<file>', 'a CSV or xlsx file')
+  .option('--dry-run', 'check every row, and store nothing')
+  .option('--withdraw', 'delete what the rows name')
+  .option('--sheet <name>', "the workbook's sheet to read")
+  .option('--ignore <columns...>', 'columns of your own to pass over')
+  .action(run)
+  .parseAsync()
+  .catch((error) => {
+    const expected = error instanceof Refusal || error instanceof SettingsError || error.syscall;
+    console.error('Nothing was imported.');
+    console.error(expected ? error.message : error);
+    process.exitCode = 1;
+  });
