@@ -1,6 +1,7 @@
 import { authRequests } from '../../api/auth';
+import { privacyRequests } from '../../api/privacy';
 import { call } from '../call';
-import { accountAdded } from './slice';
+import { accountAdded, accountRemoved } from './slice';
 
 /** Keeps a session that the server has just opened, and makes it the active one. */
 export const adoptSession =
@@ -14,4 +15,9 @@ export const adoptSession =
 export const verifyCode = (entry) => async (dispatch) => {
   const { data } = await dispatch(call(authRequests.verify(entry)));
   await dispatch(adoptSession(data));
+};
+
+export const eraseAccount = (accountId) => async (dispatch) => {
+  await dispatch(call(privacyRequests.erase(), accountId));
+  dispatch(accountRemoved(accountId));
 };

@@ -1,0 +1,3 @@
+export const privacyRequests = {
+  erase: () => ({ method: 'delete', url: '/my-data' }),
+};
