@@ -1,12 +1,19 @@
-/** Logs the route's pattern and never its address, headers or body, which can all be personal. */
+import { requestSeconds } from '../metrics.js';
+
+/** Records the route's pattern and never its address, headers or body, which can all be personal. */
 export const observeRequests =
   ({ log }) =>
   (request, response, next) => {
     const began = performance.now();
     response.on('finish', () => {
-      const ms = Math.round(performance.now() - began);
-      const route = request.route?.path ?? 'other';
-      log.info({ method: request.method, route, status: response.statusCode, ms }, 'request');
+      const ms = performance.now() - began;
+      const labels = {
+        method: request.method,
+        route: request.route?.path ?? 'other',
+        status: response.statusCode,
+      };
+      requestSeconds.observe(labels, ms / 1000);
+      log.info({ ...labels, ms: Math.round(ms) }, 'request');
     });
     next();
   };

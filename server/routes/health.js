@@ -1,4 +1,6 @@
-import sql from 'sql-template-tag';
+import { register } from 'prom-client';
+
+import { showMetrics, showReadiness } from '../controllers/monitoring.js';
 
 export const healthRoutes = [
   {
@@ -6,6 +8,22 @@ export const healthRoutes = [
     path: '/health',
     summary: 'Answers 200 when this process is ready to serve',
     access: 'public',
-    handle: ({ db }) => db.one(sql`select 'ready' as status`),
+    handle: showReadiness,
+  },
+  {
+    method: 'get',
+    path: '/metrics',
+    summary: 'Figures for Prometheus',
+    access: 'operator',
+    file: register.contentType,
+    handle: showMetrics,
+  },
+  {
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'This document',
+    access: 'public',
+    // Loaded late, since it is made from the table that this route is part of.
+    handle: async () => (await import('./openApi.js')).openApiDocument,
   },
 ];

@@ -19,6 +19,7 @@ import { tripRoutes } from './trip.js';
  * - `method`, `path`, `summary`
  * - `access`: 'public', 'operator', or a list of roles ('traveller', 'guide', 'checkout')
  * - `params`, `query`, `headers`, `body`: zod schemas; `bodyLimit` where 32 kB is too little
+ * - `describeBody()`: a fuller schema for the OpenAPI document, where `handle` checks the rest
  * - `handle(context, call)`: gives the JSON answer, or nothing for 204. `call` has the parsed
  *   parts, `session`, `language` and `address`
  * - `version(context, call)`: an ETag, which spares `handle` when the caller has it
