@@ -33,3 +33,13 @@ export const priceSeats = (seats, picks, owned) =>
     const price = Math.max(seat.price, paid);
     return { code, traveller_id, class: seat.class, price, due: price - paid };
   });
+
+/** The picks that can still be had: free seats, and those that another of the picks leaves. */
+export function standingPicks(seats, picks, owned) {
+  const standing = picks.filter(({ code, traveller_id }) => {
+    const ownerId = owned.find((own) => own.code === code)?.traveller_id;
+    if (!ownerId) return seats.some((seat) => seat.code === code && !seat.taken);
+    return ownerId !== traveller_id && picks.some((pick) => pick.traveller_id === ownerId);
+  });
+  return standing.length < picks.length ? standingPicks(seats, standing, owned) : picks;
+}

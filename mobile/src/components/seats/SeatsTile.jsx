@@ -1,1 +1,27 @@
-export const SeatsTile = () => null;
+import { seatsCloseAt } from '@solferd/rules/cutoffs.js';
+import { currentLeg } from '@solferd/rules/flights.js';
+
+import { useOpenLegs } from '../../hooks/useLegSale';
+import { useNow } from '../../hooks/useNow';
+import { useTrip } from '../../hooks/usePocket';
+import { useWords } from '../../hooks/useWords';
+import { TripTile } from '../trip/TripTile';
+
+export function SeatsTile() {
+  const { t, facts } = useWords();
+  const legs = useTrip().legs.filter((leg) => leg.has_seat_map);
+  const open = useOpenLegs(legs, seatsCloseAt).length > 0;
+  const leg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
+  if (!leg) return null;
+
+  const codes = leg.seats.map(({ code }) => code).join(', ');
+  const invitation = t(open ? 'seats.invitation' : 'seats.closed');
+  return (
+    <TripTile
+      icon="seat-passenger"
+      title={t('seats.tile')}
+      fact={codes ? facts(t(`directions.${leg.direction}`), codes) : invitation}
+      href="/seats"
+    />
+  );
+}

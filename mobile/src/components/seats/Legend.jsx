@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { useWords } from '../../hooks/useWords';
+import { spacing } from '../../theme';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { initialsOf } from './Seat';
+import { SeatShape } from './SeatShape';
+
+export function Legend({ layout, sitters }) {
+  const { t, money } = useWords();
+  const owner = sitters.find((sitter) => sitter.bought);
+  const entries = [
+    { look: 'standard', mark: layout.letters[0], price: money(layout.standard_price) },
+    layout.legroom_rows.length > 0 && { look: 'extra_legroom', price: money(layout.legroom_price) },
+    { look: 'taken' },
+    { look: 'picked', mark: initialsOf(sitters[0].name) },
+    owner && { look: 'bought', mark: initialsOf(owner.name) },
+  ];
+
+  return (
+    <Row wrap role="group" aria-label={t('seats.legend')} gap="sm" style={styles.legend}>
+      {entries.filter(Boolean).map(({ look, mark, price }) => (
+        <Row key={look} gap="sm">
+          <SeatShape look={look} mark={mark} size={30} />
+          <Column gap="none">
+            <Text variant="caption" color="muted">
+              {t(`seats.looks.${look}`)}
+            </Text>
+            {price && <Text variant="caption">{price}</Text>}
+          </Column>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: spacing.lg },
+});

@@ -1,0 +1,56 @@
+import { sum } from '@solferd/rules/money.js';
+
+import { useOnline } from '../../hooks/useOnline';
+import { usePurchase } from '../../hooks/usePurchase';
+import { useWords } from '../../hooks/useWords';
+import { Chips } from '../Chip';
+import { ProblemNotice } from '../Notice';
+import { PriceBar } from '../Price';
+
+/** Whose seat is being chosen, what stands in the way, and the way to Payment. */
+export function SeatBar({ sale, seating: { picks, priced, sitters, active, problem, act } }) {
+  const { t, facts } = useWords();
+  const online = useOnline();
+  const { buy, refusal } = usePurchase('seat');
+  const total = sum(priced.map((seat) => seat.due));
+
+  const pay = () =>
+    buy({
+      order: { leg_id: sale.leg.id, seats: picks },
+      title: sale.flight,
+      lines: priced.map(({ code, traveller_id, due }) => {
+        const { name, bought } = sitters.find(({ id }) => id === traveller_id);
+        return {
+          label: t(bought ? 'seats.change' : 'seats.line', { code, name, bought }),
+          amount: due,
+        };
+      }),
+      total,
+      done: { message: t('seats.done'), href: `/seats?leg=${sale.leg.id}` },
+    });
+
+  return (
+    <>
+      <ProblemNotice
+        problem={problem ?? (refusal && { ...refusal, codes: refusal.codes?.join(', ') })}
+      />
+      <Chips
+        label={t('seats.choosingFor')}
+        options={sitters.map(({ id, name, code }) => ({
+          value: id,
+          icon: code ? 'seat-passenger' : 'account-outline',
+          label: facts(name.split(' ')[0], code),
+        }))}
+        value={active.id}
+        onChange={(id) => act({ type: 'turned', id })}
+      />
+      <PriceBar
+        caption={t('seats.count', { count: picks.length })}
+        amount={total}
+        label={t(picks.length > 0 && total === 0 ? 'common.continue' : 'common.toPayment')}
+        disabled={!online || picks.length === 0}
+        onPress={pay}
+      />
+    </>
+  );
+}
