@@ -44,12 +44,13 @@ function afterGathering(choice, { map, party, owned }) {
 function reduce(choice, action, cabin) {
   if (action.type === 'tapped') return afterTap(choice, action.code, cabin);
   if (action.type === 'gathered') return afterGathering(choice, cabin);
+  if (action.type === 'submitted') return { picks: choice.picks, submitted: true };
   return { picks: choice.picks, activeId: action.id };
 }
 
 /**
  * The seats being chosen, kept for each leg. `act` never changes, so seats can be memoised. It takes
- * `{ type: 'tapped', code }`, `{ type: 'gathered' }` or `{ type: 'turned', id }`.
+ * `{ type: 'tapped', code }`, `{ type: 'turned', id }`, or just the type 'gathered' or 'submitted'.
  */
 export function useSeatPicks({ leg, day }, map) {
   const { travellers, booking } = useTrip();
@@ -63,5 +64,5 @@ export function useSeatPicks({ leg, day }, map) {
   const choice = choices[leg.id] ?? NO_CHOICE;
   const { picks, sitters, active } = seatingOf(choice, cabin);
   const priced = map ? priceSeats(map.seats, picks, leg.seats) : [];
-  return { picks, priced, sitters, active, problem: choice.problem, found: choice.found, act };
+  return { ...choice, picks, priced, sitters, active, act };
 }

@@ -8,7 +8,8 @@ import { ProblemNotice } from '../Notice';
 import { PriceBar } from '../Price';
 
 /** Whose seat is being chosen, what stands in the way, and the way to Payment. */
-export function SeatBar({ sale, seating: { picks, priced, sitters, active, problem, act } }) {
+export function SeatBar({ sale, seating }) {
+  const { picks, priced, sitters, active, problem, submitted, act } = seating;
   const { t, facts } = useWords();
   const online = useOnline();
   const { buy, refusal } = usePurchase('seat');
@@ -32,7 +33,7 @@ export function SeatBar({ sale, seating: { picks, priced, sitters, active, probl
   return (
     <>
       <ProblemNotice
-        problem={problem ?? (refusal && { ...refusal, codes: refusal.codes?.join(', ') })}
+        problem={submitted && refusal ? { ...refusal, codes: refusal.codes?.join(', ') } : problem}
       />
       <Chips
         label={t('seats.choosingFor')}
