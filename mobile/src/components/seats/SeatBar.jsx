@@ -15,7 +15,8 @@ export function SeatBar({ sale, seating }) {
   const { buy, refusal } = usePurchase('seat');
   const total = sum(priced.map((seat) => seat.due));
 
-  const pay = () =>
+  function pay() {
+    act({ type: 'submitted' });
     buy({
       order: { leg_id: sale.leg.id, seats: picks },
       title: sale.flight,
@@ -29,6 +30,7 @@ export function SeatBar({ sale, seating }) {
       total,
       done: { message: t('seats.done'), href: `/seats?leg=${sale.leg.id}` },
     });
+  }
 
   return (
     <>
