@@ -7,7 +7,7 @@ import { createRoot } from '@solferd/mobile/src/Root';
 import { registerRootComponent } from 'expo';
 
 import { DatePicker } from './DatePicker';
-import { files } from './files';
+import { openFiles } from './files';
 import { notifications } from './notifications';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
@@ -15,15 +15,17 @@ import { sharing } from './sharing';
 // The browser tests build the app once, and point each page at a server of its own.
 const apiUrl = window.SOLFERD_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 
-registerRootComponent(
-  createRoot({
-    apiUrl,
-    secrets,
-    files,
-    sharing,
-    notifications,
-    DatePicker,
-    realtime: createRealtime(apiUrl),
-    payments: createPayments(apiUrl),
-  }),
+openFiles().then((files) =>
+  registerRootComponent(
+    createRoot({
+      apiUrl,
+      secrets,
+      files,
+      sharing,
+      notifications,
+      DatePicker,
+      realtime: createRealtime(apiUrl),
+      payments: createPayments(apiUrl),
+    }),
+  ),
 );

@@ -1,1 +1,29 @@
-export const files = {};
+import { Directory, File, Paths } from 'expo-file-system';
+
+// An iOS update moves the app's folder, so every path is relative and is resolved at each use.
+const home = () => new Directory(Paths.document, 'kept');
+const fileAt = (path) => new File(home(), path);
+const contents = () => (home().exists ? home().list() : []);
+
+export const files = {
+  uriOf: (path) => fileAt(path).uri,
+
+  readText: async (path) => fileAt(path).text(),
+
+  async write(path, bytes) {
+    const file = fileAt(path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+  },
+
+  /** The names of the files and folders at the top. */
+  list: async () => contents().map(({ name }) => name),
+
+  /** Removes one of those, with all that is in it. */
+  remove: async (name) =>
+    contents()
+      .find((entry) => entry.name === name)
+      ?.delete(),
+
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+};

@@ -1,4 +1,5 @@
 import { EVENTS } from '@solferd/rules/events.js';
+import { latestRevision } from '@solferd/rules/lists.js';
 
 import { selectAccount } from '../accounts/slice';
 import { frameOf } from '../connection/slice';
@@ -27,7 +28,8 @@ export function watchTrip(listen) {
       // Changes come in bursts, and one fetch covers them all.
       cancelActiveListeners();
       await delay(BURST);
-      const known = selectPocket(getState(), account)?.trip.data?.booking.revision;
+      const { trip, lists } = selectPocket(getState(), account) ?? {};
+      const known = trip?.data && latestRevision(trip.data, lists.answers);
       if (known !== payload.revision) await dispatch(refreshTrip(account));
     },
   });

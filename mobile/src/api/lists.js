@@ -1,0 +1,3 @@
+export const listRequests = {
+  edit: (data) => ({ method: 'post', url: '/lists/edits', data }),
+};
