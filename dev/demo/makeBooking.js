@@ -48,6 +48,31 @@ const datesOf = ({ db }, flights, destination) =>
       max(f.scheduled_arr at time zone d.time_zone)::date as end_date
     from flights f, destinations d where f.ref = any(${flights}) and d.ref = ${destination}`);
 
+/** Imports a booking with its travellers, and a payment of all that isn't `outstanding`. */
+export async function importBooking(context, { travellers, outstanding, ...columns }) {
+  const { booking_number } = columns;
+  const booking = {
+    contact_email: `traveller.${booking_number}@example.com`,
+    contact_phone: `+474${booking_number.slice(1)}`,
+    language: 'en',
+    ...columns,
+  };
+  await importRows(context, 'bookings', [booking]);
+  await importRows(
+    context,
+    'travellers',
+    travellers.map((traveller, at) => ({ booking_number, position: at + 1, ...traveller })),
+  );
+
+  const paid_on = moment(context.clock.now()).subtract(45, 'days').format('YYYY-MM-DD');
+  const amount = booking.total_amount - outstanding;
+  if (amount > 0)
+    await importRows(context, 'payments', [
+      { ref: `P${booking_number}`, booking_number, amount, paid_on },
+    ]);
+  return { ...booking, id: idFor('bookings', booking_number) };
+}
+
 /**
  * Imports a package booking, by default a paid week on Gran Canaria for two adults in a month.
  * Options that aren't named here are columns of the `bookings` import.
@@ -69,7 +94,7 @@ export async function makeBooking(context, options = {}) {
   const flights = same_flights_as
     ? await flightsOf(context, same_flights_as)
     : await makeFlights(context, booking_number, { departs_in_min, nights, seat_layout, airport });
-  const booking = {
+  return importBooking(context, {
     booking_number,
     type: 'package',
     destination,
@@ -80,23 +105,8 @@ export async function makeBooking(context, options = {}) {
     out_flight: flights[0],
     home_flight: flights[1],
     total_amount: Math.max(1_899_000, outstanding),
-    contact_email: `traveller.${booking_number}@example.com`,
-    contact_phone: `+474${booking_number.slice(1)}`,
-    language: 'en',
+    outstanding,
+    travellers,
     ...columns,
-  };
-  await importRows(context, 'bookings', [booking]);
-  await importRows(
-    context,
-    'travellers',
-    travellers.map((traveller, at) => ({ booking_number, position: at + 1, ...traveller })),
-  );
-
-  const paid_on = moment(context.clock.now()).subtract(45, 'days').format('YYYY-MM-DD');
-  const amount = booking.total_amount - outstanding;
-  if (amount > 0)
-    await importRows(context, 'payments', [
-      { ref: `P${booking_number}`, booking_number, amount, paid_on },
-    ]);
-  return { ...booking, id: idFor('bookings', booking_number) };
+  });
 }

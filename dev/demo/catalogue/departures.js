@@ -10,7 +10,7 @@ const DEMAND_BY_MONTH = [0.85, 1, 0.95, 1, 0.9, 1.1, 1.35, 1.1, 0.95, 1.05, 0.85
 const CRUISE_KRONER_A_NIGHT = 1250;
 const CHILD_SHARE = 0.75;
 const INFANT_FARE = 49_500;
-const START_TIMES = { hotel: '15:00', cruise: '16:00' };
+export const START_TIMES = { hotel: '15:00', cruise: '16:00' };
 
 const monthOf = (date) => Number(date.slice(5, 7));
 

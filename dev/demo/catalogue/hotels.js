@@ -12,7 +12,7 @@ const PROGRAMMES = groupBy(readTable('programmes'), ({ programme }) => programme
 function inventHotel(place, turn, dice) {
   const { words, streets } = NAMING[place.naming];
   const fitting = STYLES.filter(({ settings }) => settings.includes(place.setting));
-  const { style, names } = inTurn(fitting, turn);
+  const { style, names } = inTurn(fitting, place.index + turn);
   const near = (degrees) => degrees + dice.between(-15, 15) / 10_000;
   return {
     style,

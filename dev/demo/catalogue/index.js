@@ -29,7 +29,10 @@ const goodsRow = ({ shape, kroner, ...goods }, at) => ({
   image_url: goodsUrl(shape, at),
 });
 
-/** The rows of each kind of import, in the order that they go in. */
+/**
+ * The rows of each kind of import, in the order that they go in. `productCount` is exact, and
+ * `departuresPerProduct` an upper limit.
+ */
 export async function buildCatalogue(now, options = {}) {
   const { mainOnly, productCount, departuresPerProduct = Infinity, seed = 1 } = options;
   const today = now.toISOString().slice(0, 10);
@@ -68,12 +71,7 @@ async function rowsToWrite({ db }, kind, rows) {
   return rows.filter(({ ref }) => !stored.has(ref));
 }
 
-/**
- * Imports a catalogue and answers its rows. It names pictures, and draws none.
- * `productCount` is exact, and `departuresPerProduct` an upper limit.
- */
-export async function seedCatalogue(context, { onProgress, ...options } = {}) {
-  const catalogue = await buildCatalogue(context.clock.now(), options);
+export async function importCatalogue(context, catalogue, onProgress) {
   const batches = [];
   for (const [kind, rows] of Object.entries(catalogue)) {
     const wanted = await rowsToWrite(context, kind, rows);
@@ -83,5 +81,4 @@ export async function seedCatalogue(context, { onProgress, ...options } = {}) {
     await importRows(context, kind, batch);
     onProgress?.(at + 1, batches.length);
   }
-  return catalogue;
 }

@@ -1,5 +1,6 @@
 import airportData from 'airport-data-js';
 import { keyBy, mean, pick, range, uniqBy } from 'es-toolkit';
+import moment from 'moment-timezone';
 
 import { readJson, readTable } from '../content/index.js';
 import { coverOf } from './pictures.js';
@@ -32,6 +33,8 @@ function wholeYear(degrees) {
 
 async function describePlace(row, index) {
   const homes = ['OSL', ...(MAIN[row.ref]?.also_from ?? [])];
+  const airport = await findAirport(row.airport, row.airport_city ?? [row.name_nb, row.name_en]);
+  const zones = moment.tz.zonesForCountry(row.country);
   return {
     ...COUNTRIES[row.country],
     ...MAIN[row.ref],
@@ -40,7 +43,9 @@ async function describePlace(row, index) {
     isMain: row.ref in MAIN,
     air_c: wholeYear(row.air_c),
     sea_c: wholeYear(row.sea_c),
-    airport: await findAirport(row.airport, row.airport_city ?? [row.name_nb, row.name_en]),
+    airport,
+    // The airport may be across a border, as Geneva is from Chamonix.
+    time_zone: zones.includes(airport.time_zone) ? airport.time_zone : zones[0],
     homes: await Promise.all(
       homes.map(async (iata) => ({
         ...(await findAirport(iata, [HOME_CITIES[iata]])),
@@ -67,10 +72,9 @@ export const airportRows = (places) =>
 export const inBoth = (...names) => names.flatMap((name) => [`${name}_nb`, `${name}_en`]);
 
 export const destinationRow = (place) => ({
-  ...pick(place, ['ref', 'aliases', 'lat', 'lng', 'air_c', 'sea_c']),
+  ...pick(place, ['ref', 'aliases', 'lat', 'lng', 'time_zone', 'air_c', 'sea_c']),
   ...pick(place, ['currency', 'plugs', 'emergency_number']),
   ...pick(place, inBoth('name', 'country', 'tagline', 'guide_page_title', 'guide_intro')),
-  time_zone: place.airport.time_zone,
   roaming_nb: ROAMING[place.roaming].nb,
   roaming_en: ROAMING[place.roaming].en,
   photo_url: coverOf(place),

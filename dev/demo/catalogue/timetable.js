@@ -36,7 +36,7 @@ export function flightRow({ place, home }, direction, departs) {
 }
 
 /** The aircraft leaves Norway on `date`, and flies home as soon as it has been turned around. */
-function takeOff({ place, home }, direction, date) {
+export function takeOff({ place, home }, direction, date) {
   const time = isLongHaul(place)
     ? LONG_HAUL_TAKE_OFF[place.lng > 0 ? 'east' : 'west']
     : inTurn(TAKE_OFF_TIMES, place.index);
