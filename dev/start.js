@@ -1,7 +1,10 @@
 import { runExpo } from './expo.js';
-import { server } from './server.js';
+import { requireFreePort } from './terminal.js';
 
 const { APP_PORT = '8081' } = process.env;
+
+await requireFreePort('APP_PORT', APP_PORT, 'localhost');
+const { server } = await import('./server.js');
 
 const app = runExpo(['start', '--web', '--localhost', '--port', APP_PORT], {
   EXPO_PUBLIC_API_URL: server.url,

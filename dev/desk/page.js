@@ -58,6 +58,20 @@ export const page = (title, content) =>
           border: 1px solid #d9e2ec;
           text-align: left;
         }
+        code {
+          font-size: inherit;
+          user-select: all;
+        }
+        pre {
+          font: inherit;
+          white-space: pre-wrap;
+        }
+        input {
+          width: 4rem;
+          margin-right: 0.5rem;
+          padding: 0.4rem;
+          font: inherit;
+        }
         button {
           padding: 0.6rem 1rem;
           border: 0;
