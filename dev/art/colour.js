@@ -10,8 +10,9 @@ export const WHITE = '#ffffff';
 export const CREAM = '#fffaf0';
 export const NAVY = '#173b6c';
 export const WOOD = '#a96b3f';
-export const LAMP = '#ffd777';
+export const LAMP = '#ffe38a';
 
 export const mix = (from, to, share) => blend(from, to, (a, b) => a + (b - a) * share);
 export const multiply = (colour, tint) => blend(colour, tint, (a, b) => (a * b) / 255);
 export const fade = (colour, opacity) => colour + hex(opacity * 255);
+export const sunlit = (green) => mix(green, '#f1ee7a', 0.34);

@@ -14,11 +14,11 @@ import { drawPoster } from './poster.js';
 const MEDIA = join(import.meta.dirname, '../media');
 const FILMS = join(import.meta.dirname, '../films');
 
-export const posterUrl = (scene, region, seed) => `/media/poster_${scene}_${region}_${seed}.jpg`;
-export const goodsUrl = (shape, seed) => `/media/goods_${shape}_${seed}.jpg`;
-export const filmUrl = (scene) => `/media/film_${scene}.mp4`;
+export const posterUrl = (scene, region, seed) => `/media/poster.${scene}.${region}.${seed}.jpg`;
+export const goodsUrl = (shape, seed) => `/media/goods.${shape}.${seed}.jpg`;
+export const filmUrl = (scene) => `/media/film.${scene}.mp4`;
 
-const toJpeg = (svg) => sharp(Buffer.from(svg)).jpeg({ quality: 80 }).toBuffer();
+const toJpeg = (svg) => sharp(Buffer.from(svg)).jpeg({ quality: 74 }).toBuffer();
 
 const MAKERS = {
   poster: (scene, region, seed) => toJpeg(drawPoster(scene, region, Number(seed))),
@@ -27,7 +27,7 @@ const MAKERS = {
 };
 
 export function mediaBytes(url) {
-  const [kind, ...details] = parse(url).name.split('_');
+  const [kind, ...details] = parse(url).name.split('.');
   return MAKERS[kind](...details);
 }
 

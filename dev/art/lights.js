@@ -1,5 +1,6 @@
 // `sky` runs from the top down to the horizon. A surface's colour is multiplied by `sunny` or
-// `shady`, and pales towards `haze` with distance. `altitude` is the sun's, from 0 to 1.
+// `shady`, and pales towards `haze` with distance. `altitude` is the sun's, from 0 to 1, and `sheen` is
+// how much of the sky the sea reflects. After sunset `water` replaces the region's own colours.
 export const LIGHTS = {
   noon: {
     sky: ['#2589d6', '#62b8ea', '#a9def4', '#e6f7f6'],
@@ -10,6 +11,7 @@ export const LIGHTS = {
     shady: '#a3b6da',
     haze: '#a5d0ec',
     cloud: ['#ffffff', '#cde5f7'],
+    ambient: '#4f7fd0',
     sheen: 0.04,
   },
   afternoon: {
@@ -21,6 +23,7 @@ export const LIGHTS = {
     shady: '#9db4c8',
     haze: '#a9d6d3',
     cloud: ['#fffbea', '#d3e8d9'],
+    ambient: '#4a8fb0',
     sheen: 0.1,
   },
   morning: {
@@ -32,6 +35,7 @@ export const LIGHTS = {
     shady: '#b0aed8',
     haze: '#cbcbe8',
     cloud: ['#fff8f1', '#edd0dc'],
+    ambient: '#7d86d4',
     sheen: 0.2,
   },
   golden: {
@@ -43,6 +47,7 @@ export const LIGHTS = {
     shady: '#b097b6',
     haze: '#f1b490',
     cloud: ['#ffecc4', '#f6ac80'],
+    ambient: '#a265a3',
     sheen: 0.24,
   },
   dusk: {
@@ -51,11 +56,13 @@ export const LIGHTS = {
     altitude: 0.2,
     sunSize: 58,
     lamps: true,
-    sunny: '#f7c2b8',
+    sunny: '#ecb9c6',
     shady: '#7a70b0',
     haze: '#bd7fae',
     cloud: ['#fdb49c', '#b672a8'],
+    ambient: '#54479e',
     sheen: 0.36,
+    water: ['#3b3f94', '#6f63b8', '#e99bb0'],
   },
   aurora: {
     sky: ['#0b1a45', '#11305f', '#175277', '#2c8c8f'],
@@ -63,9 +70,11 @@ export const LIGHTS = {
     altitude: 0.8,
     sunSize: 0,
     lamps: true,
-    sunny: '#9dc3dd',
+    sunny: '#b2d2e6',
     shady: '#4c68a4',
     haze: '#2f6590',
+    ambient: '#1b3a7a',
     sheen: 0.4,
+    water: ['#0e2a58', '#16607f', '#45c2a8'],
   },
 };

@@ -1,15 +1,18 @@
 // Each function gives SVG text. Wherever art is taken, nested lists and `false` will do too.
 const flatten = (art) => art.flat(Infinity).filter(Boolean).join('');
 
+// Short numbers are much quicker to write and to parse.
+const numbers = (...values) => values.map((value) => Math.round(value * 10) / 10).join(' ');
+
 // Outlines. Many in one `fill` render much faster than an element for each.
 export const box = (x, y, width, height) => `M${x} ${y}h${width}v${height}h${-width}z`;
-export const trace = (points) => `M${points.join(' ')}`;
+export const trace = (points) => `M${points.map((point) => numbers(...point))}`;
 export const oval = (x, y, rx, ry = rx) =>
-  `M${x - rx} ${y}a${rx} ${ry} 0 0 1 ${2 * rx} 0a${rx} ${ry} 0 0 1 ${-2 * rx} 0z`;
+  `M${numbers(x - rx, y)}a${numbers(rx, ry, 0, 0, 1, 2 * rx, 0, rx, ry, 0, 0, 1, -2 * rx, 0)}z`;
 export const arch = (x, y, width, height) =>
   `M${x} ${y + height}V${y + width / 2}a1 1 0 0 1 ${width} 0V${y + height}z`;
 export const sliver = (x, y, rx, ry) =>
-  `M${x - rx} ${y}q${rx} ${-2 * ry} ${2 * rx} 0q${-rx} ${2 * ry} ${-2 * rx} 0z`;
+  `M${numbers(x - rx, y)}q${numbers(rx, -2 * ry, 2 * rx, 0, -rx, 2 * ry, -2 * rx, 0)}z`;
 
 export function rounded(x, y, width, height, r) {
   const turn = (dx, dy) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
@@ -23,15 +26,17 @@ export function toward([x, y], degrees, distance) {
 }
 
 export function blade(root, degrees, length, spread = 28) {
-  const side = (turn) => toward(root, degrees + turn, length * 0.55);
-  return `M${root}Q${side(-spread)} ${toward(root, degrees, length)}Q${side(spread)} ${root}z`;
+  const point = (turn, share) => numbers(...toward(root, degrees + turn, length * share));
+  return `M${point(0, 0)}Q${point(-spread, 0.55)} ${point(0, 1)} ${point(spread, 0.55)} ${point(0, 0)}z`;
 }
 
 /** A line from the first point to the last, which rounds the corners between them. */
 export function curve(points) {
   const bends = points
     .slice(1, -1)
-    .map(([x, y], i) => `Q${x} ${y} ${(x + points[i + 2][0]) / 2} ${(y + points[i + 2][1]) / 2}`);
+    .map(
+      ([x, y], i) => `Q${numbers(x, y, (x + points[i + 2][0]) / 2, (y + points[i + 2][1]) / 2)}`,
+    );
   return `M${points[0]}${bends.join('')}L${points.at(-1)}`;
 }
 
@@ -68,8 +73,7 @@ export function picture(width, height, ...art) {
     return ids.get(element);
   });
   const definitions = [...ids].map(([element, id]) => element.replace('>', ` id="${id}">`));
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" stroke-linecap="round" stroke-linejoin="round"><defs>${flatten(definitions)}</defs>${body}</svg>`;
-  return svg.replace(/(\.\d\d)\d+/g, '$1');
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" stroke-linecap="round" stroke-linejoin="round"><defs>${flatten(definitions)}</defs>${body}</svg>`;
 }
 
 /** Calls `draw(share, index)` `count` times, with a share that runs from 0 to 1. */

@@ -1,5 +1,5 @@
 import { CREAM } from '../colour.js';
-import { at, box, fill, oval, rounded, stroke } from '../svg.js';
+import { at, blade, box, fill, oval, rounded, stroke } from '../svg.js';
 import { cylinder, dark, emblem, gleam, GOLD, metal, pale } from './finishes.js';
 
 const HIGH_SHOULDERS =
@@ -19,7 +19,7 @@ const grapes = (colour) =>
     118,
     0,
     1,
-    emblem('#5f9a58', 4, -106, 1.2),
+    fill('#5f9a58', blade([2, -88], -24, 70, 46)),
     [
       [0, -76],
       [-18, -48],

@@ -1,5 +1,5 @@
 import { fade, mix, WHITE } from '../colour.js';
-import { at, blade, fill, series, sideways, stroke } from '../svg.js';
+import { at, oval, series, sideways, stroke, toward } from '../svg.js';
 
 export const GOLD = '#dcae55';
 
@@ -13,14 +13,15 @@ export const metal = (colour) =>
 
 export const gleam = (width, outline) => stroke(fade(WHITE, 0.5), width, outline);
 
-/** The sprig that stands where a brand would. */
+/** The ornament that stands where a brand would. */
 export const emblem = (colour, x, y, size) =>
   at(
     x,
-    y + 20 * size,
+    y,
     size,
-    fill(
+    stroke(
       colour,
-      series(5, (t) => blade([0, 0], -162 + t * 144, 44 - 18 * Math.abs(t - 0.5), 24)),
+      2.5,
+      series(6, (_, i) => oval(...toward([0, 0], i * 60, 13), 13)),
     ),
   );

@@ -1,6 +1,6 @@
-import { CREAM, fade, LAMP, NAVY, WOOD } from '../colour.js';
+import { CREAM, fade, LAMP, mix, NAVY, WHITE, WOOD } from '../colour.js';
 import { band, LEFT, RIGHT } from '../stage.js';
-import { at, box, fill, outward, oval, series, sliver, stroke, turned } from '../svg.js';
+import { at, box, downward, fill, outward, oval, series, sliver, stroke, turned } from '../svg.js';
 
 export function parasol({ lit, shade, shadow, around, accent }, colour = accent) {
   const ribs = [-84, -68, -42, -14, 14, 42, 68, 84];
@@ -19,19 +19,35 @@ export function parasol({ lit, shade, shadow, around, accent }, colour = accent)
   ];
 }
 
-const lounger = ({ lit, shade, shadow, accent }) => [
-  fill(shadow, sliver(12, 1, 66, 5)),
-  stroke(shade(WOOD), 3.5, 'M-40-14l-4 14M30-14l5 14M38-32l6 18'),
-  stroke(lit(WOOD), 4, 'M-52-14H48'),
-  stroke(lit(CREAM), 9, 'M-49-20H16L46-46'),
-  stroke(lit(accent), 7, 'M34-45l8-7'),
-  fill(lit(accent), box(-32, -25, 22, 18)),
+const lounger = ({ lit, shade, shadow }, colour) => [
+  fill(shadow, 'M-46 2l20-12H72L56 2z'),
+  stroke(shade(WOOD), 3.5, 'M-46-12V0M24-12V0M42-20V-8M50-40l-6 20'),
+  stroke(lit(WOOD), 4, 'M-54-12H12L38-40'),
+  fill(lit(mix(colour, CREAM, 0.15)), 'M-55-14l18-11H26L10-14z'),
+  fill(mix(lit(colour), shade(colour), 0.35), 'M10-14L36-42l17-10L26-25z'),
+  fill(lit(WHITE), 'M-32-8v-6l18-11H2L-16-14v6z'),
+  stroke(lit(WHITE), 6, 'M33-41l11-7'),
 ];
 
-export const sunbeds = (stage, colour) => [
-  parasol(stage, colour),
-  at(-58, 10, 0.95, lounger(stage)),
-  at(62, 18, 1, lounger(stage)),
+export const sunbeds = (stage, colour = stage.accent) => [
+  stage.light.sunSize > 0 && parasol(stage, colour),
+  at(-62, 12, 0.95, lounger(stage, colour)),
+  at(58, 22, 1, lounger(stage, colour)),
+];
+
+/** A deckchair seen from behind, with a straw hat showing over it. */
+export const deckchair = ({ lit, shade, shadow }, colour) => [
+  fill(shadow, 'M-44-8H46l70 34H10z'),
+  stroke(shade(WOOD), 5, 'M-36-22l-8-44M36-22l8-44M-36-26H36'),
+  fill(lit('#f6d98a'), oval(2, -132, 34, 10), oval(2, -142, 16, 15)),
+  stroke(lit(NAVY), 5, 'M-12-137q14 7 28 0'),
+  series(7, (t, i) =>
+    fill(
+      downward(...[lit, lit, shade].map((tone) => tone(i % 2 ? WHITE : colour))),
+      `M${-38 + t * 65}-124h11.500L${-22 + t * 53}-36h-9.500z`,
+    ),
+  ),
+  stroke(lit(WOOD), 6, 'M-42-128L-48 0M42-128L48 0M-42-124H42M-46-14H46'),
 ];
 
 export const chair = ({ lit, shade, shadow, accent }) => [

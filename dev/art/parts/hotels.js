@@ -59,7 +59,12 @@ function terraced(stage) {
     [7, 7, 7, 7, 5],
   ]);
   return [
-    block(stage, floors, { wall: CREAM, opening: box, rail: CREAM, glass: true }),
+    block(stage, floors, {
+      wall: mix(stage.pick(stage.region.walls), CREAM, stage.pick([1, 1, 0.55])),
+      opening: box,
+      rail: CREAM,
+      glass: true,
+    }),
     at(
       0,
       -floors.length * STOREY,

@@ -1,5 +1,5 @@
 import { CREAM, fade, LAMP } from '../colour.js';
-import { arch, at, box, fill, outward, oval, series, sideways, stroke } from '../svg.js';
+import { arch, at, box, fill, outward, oval, series, sideways, stroke, toward } from '../svg.js';
 import { pane } from './houses.js';
 
 const GOLD = '#f2b93b';
@@ -93,6 +93,21 @@ const LANDMARKS = {
     tier(stage, [-50, -104], 44, 42, 2),
     clock(stage, -56, -80),
     at(-50, -148, 1, steeple(stage, 28, 104)),
+  ],
+  cathedral: (stage) => [
+    fill(stage.lit(CREAM), 'M-40-104L0-146l40 42z'),
+    tier(stage, [10, 0], 96, 106, 0),
+    fill(pane(stage), oval(0, -76, 18), arch(-12, -44, 24, 44)),
+    stroke(
+      stage.lit(CREAM),
+      1.2,
+      series(6, (_, i) => oval(...toward([0, -76], i * 60, 9), 8)),
+    ),
+    [-52, 52].map((x) => [
+      [0, 1, 2].map((i) => tier(stage, [x, -52 * i], 46 - 3 * i, 50, i ? 2 : 1)),
+      [-17, 17].map((side) => at(x + side, -156, 0.36, steeple(stage, 18, 90))),
+      at(x, -156, 1, steeple(stage, 18, 84)),
+    ]),
   ],
   mosque(stage) {
     const onion = [

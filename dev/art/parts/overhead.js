@@ -1,8 +1,9 @@
 // Things as a bird sees them.
-import { CREAM, mix, WHITE, WOOD } from '../colour.js';
+import { CREAM, mix, sunlit, WHITE, WOOD } from '../colour.js';
 import { at, box, fill, oval, rounded, series, stroke, toward, trace, turned } from '../svg.js';
+import { fronds } from './palms.js';
 import { SKINS } from './people.js';
-import { foliage, fronds, sunlit } from './trees.js';
+import { foliage } from './trees.js';
 
 export function parasolTop({ lit, shadow, between }, colour) {
   const turn = between(0, 60);

@@ -1,6 +1,6 @@
-import { CREAM, mix, WHITE, WOOD } from '../colour.js';
+import { CREAM, mix, sunlit, WHITE, WOOD } from '../colour.js';
 import { at, blade, curve, fill, oval, series, sliver, stroke, toward } from '../svg.js';
-import { foliage, sunlit } from './trees.js';
+import { foliage } from './trees.js';
 
 /** Leaves and blossom around each of the points. */
 function blooms({ around, between, lit, shade, region }, points, spread) {
@@ -39,10 +39,10 @@ export function climber(stage) {
 export function shrub(stage) {
   const { around, lit, region } = stage;
   return [
-    foliage(stage, region.leaf, [0, -18, 44, 22], 9),
+    foliage(stage, region.leaf, [0, -18, 44, 22], 8),
     fill(
       lit(region.blossom),
-      series(16, () => oval(around(-2, 36), around(-22, 16), around(3, 1))),
+      series(16, () => oval(around(-2, 36), around(-22, 16), around(2.3, 0.8))),
     ),
   ];
 }
@@ -87,7 +87,9 @@ export function wildflowers({ between, lit, region }, [from, to], top, bottom) {
     series(40, (t) =>
       oval(between(from, to), top + (bottom - top) * t, 2 + 3.5 * t, 1.5 + 2.5 * t),
     );
-  return [CREAM, '#ffd447', region.blossom].map((colour) => fill(lit(colour), drift()));
+  return (
+    !region.barren && [CREAM, '#ffd447', region.blossom].map((colour) => fill(lit(colour), drift()))
+  );
 }
 
 export const hedge = (stage, [from, to], y, size) =>

@@ -1,79 +1,6 @@
-import { mix, WOOD } from '../colour.js';
-import { at, fill, oval, series, sliver, toward, trace } from '../svg.js';
-
-export const sunlit = (colour) => mix(colour, '#f1ee7a', 0.34);
-
-/** The outlines of a frond's two rows of leaflets. */
-function frond(degrees, length, droop, leaflets) {
-  const spine = (t) => {
-    const [x, y] = toward([0, 0], degrees, length * t);
-    return [x, y + droop * t * t];
-  };
-  return [-1, 1].map((side) =>
-    series(leaflets, (share) => {
-      const t = share * 0.94;
-      const [root, next] = [spine(t), spine(t + 1.35 / leaflets)];
-      const heading = (Math.atan2(next[1] - root[1], next[0] - root[0]) * 180) / Math.PI;
-      const reach = length * 0.25 * Math.sin(0.2 + t * 2.45);
-      const [x, y] = toward(root, heading + side * (52 - 30 * t), reach);
-      return trace([root, [x, y + (reach * droop) / 260], next]);
-    }),
-  );
-}
-
-/** A layer of fronds in two colours. Without `droop` it is seen from above. */
-export function fronds({ around, sway }, colours, angles, { droop = 0, leaflets = 20 }) {
-  const rows = angles.map((angle) =>
-    frond(around(angle, 8) + sway(3, 1.3), around(160, 18), droop, leaflets),
-  );
-  return colours.map((colour, side) =>
-    fill(
-      colour,
-      rows.map((row) => row[side]),
-    ),
-  );
-}
-
-/** A palm about 480 high, whose crown is `lean` to the right of its foot. */
-export function tallPalm(stage, lean, leaflets = 22) {
-  const {
-    lit,
-    shade,
-    region: { leaf },
-  } = stage;
-  const bark = mix(WOOD, '#d9b98c', 0.45);
-  const centre = (t) => [
-    lean * (1.5 * t - 0.5 * t * t) + 16 * Math.sin(t * Math.PI) * Math.sign(lean),
-    -380 * t,
-  ];
-  const edge = (t, side) => [
-    centre(t)[0] + side * (6 + 5 * (1 - t) + 6 * (1 - t) ** 8),
-    centre(t)[1],
-  ];
-  const strip = (from, to) =>
-    trace([...series(14, (t) => edge(t, from)), ...series(14, (t) => edge(1 - t, to))]);
-  const shape = { droop: 72, leaflets };
-  return [
-    fill(lit(bark), strip(-1, 1)),
-    fill(
-      shade(bark),
-      strip(0.15, 1),
-      series(leaflets, (t) => trace([edge(t, -1), edge(t + 0.004, 0.4), edge(t + 0.018, 0.4)])),
-    ),
-    at(
-      ...centre(1),
-      1,
-      fronds(
-        stage,
-        [shade(leaf), shade(mix(leaf, '#0b3d3a', 0.3))],
-        [-172, -130, -88, -48, -8, 42, 138],
-        shape,
-      ),
-      fill(shade(WOOD), oval(-9, 13, 9), oval(8, 15, 9)),
-      fronds(stage, [lit(sunlit(leaf)), lit(leaf)], [-196, -152, -110, -68, -28, 14], shape),
-    ),
-  ];
-}
+import { mix, sunlit, WOOD } from '../colour.js';
+import { at, box, downward, fill, oval, series, sliver, toward, trace } from '../svg.js';
+import { tallPalm } from './palms.js';
 
 /** A mound of leaves, lit from the upper left. `grain` is the size of a tuft. */
 export function foliage({ between, lit, shade }, colour, [x, y, rx, ry], grain = ry * 0.3) {
@@ -92,29 +19,38 @@ export function foliage({ between, lit, shade }, colour, [x, y, rx, ry], grain =
   ];
 }
 
-export function spruceHalves(x, y, height, tiers) {
-  return [-1, 1].map((side) => {
-    const boughs = series(tiers, (_, i) => {
-      const t = (i + 1) / tiers;
-      const level = y - height * (1 - t * 0.93);
-      return [
-        [x + side * height * (0.02 + 0.22 * t), level],
-        [x + side * height * 0.11 * t, level - height * 0.015],
-      ];
-    });
-    return trace([
-      [x, y - height],
-      ...boughs.flat(),
-      [x + side * height * 0.02, y - height * 0.08],
-      [x + side * height * 0.02, y],
-      [x - side * 0.4, y],
+function spruce({ lit, shade, around, region }, detail) {
+  const tiers = Math.round(2 + 2.4 * detail);
+  const bough = (t, side) => {
+    const [top, reach, drop] = [
+      -112 + 76 * t,
+      side * around(7 + 20 * t, 1.5),
+      17 + 9 * t + 20 / tiers,
+    ];
+    const fringe = series(2 * Math.round(detail) + 1, (share, i) => [
+      reach * (1 - share),
+      top + drop - (i % 2) * 3.5 + share * 2,
     ]);
-  });
+    return trace([[-side * 0.3, top], [reach * 0.45, top + drop * 0.62], ...fringe]);
+  };
+  const needles = mix(region.leaf, '#0b3d3a', 0.3);
+  const side = (direction, colours) =>
+    detail < 1.5
+      ? fill(
+          colours[1],
+          series(tiers, (t) => bough(t, direction)),
+        )
+      : series(tiers, (t) => fill(downward(...colours), bough(1 - t, direction)));
+  return [
+    fill(shade(WOOD), box(-2, -20, 4, 20)),
+    side(-1, [shade(needles), lit(region.leaf), lit(sunlit(region.leaf))]),
+    side(1, [shade(needles), shade(region.leaf), lit(needles)]),
+  ];
 }
 
 // Each stands about 100 high. `detail` grows from 1 as a tree is drawn larger.
 const TREES = {
-  palm: (stage, detail) => at(0, 0, 0.24, tallPalm(stage, stage.around(0, 70), 7 * detail)),
+  palm: (stage, detail) => at(0, 0, 0.24, tallPalm(stage, stage.around(0, 70), 9 * detail)),
   cypress: ({ lit, shade, region }) => [
     fill(lit(mix(region.leaf, '#17503f', 0.35)), 'M0-112C-9-90-19-30-8 0H8C19-30 9-90 0-112z'),
     fill(
@@ -122,10 +58,7 @@ const TREES = {
       'M0-112l1 26-3 8 5 12-5 12 5 12-5 14 3 12-3 16H8C19-30 9-90 0-112z',
     ),
   ],
-  spruce({ lit, shade, region }, detail) {
-    const [left, right] = spruceHalves(0, 0, 112, Math.round(4 + 3 * detail));
-    return [fill(lit(region.leaf), left), fill(shade(region.leaf), right)];
-  },
+  spruce,
   pine: (stage, detail) => [
     fill(stage.shade(WOOD), 'M-3 0Q2-36-5-58L-30-80h4L-5-64-7-88h3L0-62 22-82h4L1-55Q7-30 4 0z'),
     [

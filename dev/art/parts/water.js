@@ -2,13 +2,10 @@ import { fade, mix, WHITE } from '../colour.js';
 import { band, HEIGHT, LEFT, RIGHT } from '../stage.js';
 import { at, curve, downward, fill, series, sliver, stroke } from '../svg.js';
 
-/** The water's colours from deep to shallow, with the sky's sheen on them. */
-export const waterTones = ({ region, light, lit }, colours = region.sea) =>
-  colours.map((colour, i) =>
-    mix(light.lamps ? lit(colour) : colour, light.sky[i + 1], light.sheen * 0.6),
-  );
+/** The water's colours from deep to shallow. */
+export const waterTones = ({ region, light }) => light.water ?? region.sea;
 
-export function ripples({ between, sway }, paint, top, bottom, count) {
+function ripples({ between, sway }, paint, top, bottom, count) {
   const ripple = (t) =>
     sliver(
       between(LEFT, RIGHT) + sway(3 + 12 * t),
@@ -37,7 +34,7 @@ export function sea(stage, horizon, bottom = HEIGHT) {
   return [
     fill(downward(deep, middle, mix(middle, shallow, 0.6)), band(horizon, bottom)),
     fill(
-      downward(fade(light.sky[3], 0.1 + light.sheen * 1.7), fade(light.sky[2], 0)),
+      downward(fade(light.sky[3], 0.1 + light.sheen * 2), fade(shallow, 0)),
       band(horizon, horizon + 90),
     ),
     ripples(stage, fade(deep, 0.4), horizon, bottom, 50),
@@ -47,12 +44,11 @@ export function sea(stage, horizon, bottom = HEIGHT) {
 }
 
 /** Calm water from `shore` down, which mirrors the art that stands there. */
-export function stillWater(stage, shore, art, colours) {
-  const [deep, middle, shallow] = waterTones(stage, colours);
+export function stillWater(stage, shore, art, [deep, middle, shallow] = waterTones(stage)) {
   return [
-    fill(shallow, band(shore)),
+    fill(mix(shallow, stage.light.sky[3], 0.5), band(shore)),
     at(0, shore * 1.8, [1, -0.8], art),
-    fill(downward(fade(middle, 0.42), fade(middle, 0.66), fade(deep, 0.92)), band(shore)),
+    fill(downward(fade(middle, 0.38), fade(middle, 0.74), fade(deep, 0.92)), band(shore)),
     ripples(stage, fade(middle, 0.85), shore, HEIGHT, 150),
     ripples(stage, fade(mix(shallow, WHITE, 0.6), 0.55), shore, HEIGHT, 44),
   ];

@@ -1,80 +1,61 @@
-import { CREAM, fade, mix, WHITE, WOOD } from '../colour.js';
+import { CREAM, fade, mix, WOOD } from '../colour.js';
 import { fishingBoat } from '../parts/boats.js';
-import { sunbeds } from '../parts/furniture.js';
+import { deckchair, parasol, sunbeds } from '../parts/furniture.js';
 import { house } from '../parts/houses.js';
-import { boulders, dune, range } from '../parts/land.js';
+import { boulders, dune } from '../parts/land.js';
 import { dinghy, floater, parasolTop, towel, treetop } from '../parts/overhead.js';
 import { couple } from '../parts/people.js';
 import { hedge, rosette } from '../parts/plants.js';
+import { range } from '../parts/ranges.js';
+import { sandMarks, shore } from '../parts/shore.js';
 import { birds, sky } from '../parts/sky.js';
-import { framingTree, grove } from '../parts/trees.js';
+import { framingTree } from '../parts/trees.js';
 import { vista } from '../parts/vista.js';
 import { caustics, sea, waterTones } from '../parts/water.js';
 import { band, LEFT, RIGHT } from '../stage.js';
-import { at, box, curve, fill, oval, series, sideways, sliver, stroke, turned } from '../svg.js';
-
-/** Shallows, foam, wet sand and dry sand. `edge(t, out)` is a point `out` seaward of the shore. */
-function shore(stage, edge, closing) {
-  const { lit, shade, region, between, time } = stage;
-  const shallow = waterTones(stage)[2];
-  const line = (out, wobble) => {
-    const phase = between(0, 7);
-    const surge = wobble * Math.sin(time * 1.1 + out / 30);
-    return curve(
-      series(48, (t) =>
-        edge(
-          t,
-          out + surge + wobble * (Math.sin(t * 23 + phase) * 0.7 + Math.sin(t * 61 + phase) * 0.35),
-        ),
-      ),
-    );
-  };
-  const wash = (paint, out, wobble) => fill(paint, line(out, wobble), closing);
-  return [
-    wash(fade(shallow, 0.4), 170, 12),
-    wash(fade(shallow, 0.7), 100, 10),
-    stroke(fade(lit(WHITE), 0.7), 2.5, line(82, 9)),
-    wash(lit(WHITE), 44, 9),
-    wash(mix(shallow, lit(region.sand), 0.55), 26, 7),
-    wash(lit(WHITE), 6, 5),
-    wash(mix(lit(region.sand), shade(mix(region.sand, WOOD, 0.4)), 0.28), 0, 5),
-    wash(lit(region.sand), -28, 3),
-  ];
-}
-
-const sandMarks = ({ between, shade, region }, [from, to], top) =>
-  fill(
-    fade(shade(region.sand), 0.3),
-    series(34, () => sliver(between(from, to), between(top, 720), between(6, 30), 1.4)),
-  );
+import { at, box, fill, oval, series, sideways, sliver, turned } from '../svg.js';
 
 function cove(stage) {
   const { around, plane, region, far, pick } = stage;
-  const reach = around(0, 50);
+  const reach = around(0, 40);
   const edge = (t, out) => [
-    RIGHT - 1750 * t + 2500 * t * t - 1900 * t ** 3 + reach * t - out * (0.3 + t),
-    372 + 400 * t ** 1.7 - out * (0.08 + 0.36 * t),
+    RIGHT - 1900 * t + 2500 * t * t - 1900 * t ** 3 + reach * t - out * (0.3 + t),
+    352 + 410 * t ** 1.8 - out * (0.04 + 0.38 * t),
   ];
   return [
-    vista(stage, 320),
+    vista(stage, 300),
     plane(
       0.4,
       shore(stage, edge, `V800H${RIGHT + 40}z`),
-      sandMarks(stage, [640, RIGHT], 500),
+      sandMarks(stage, [600, RIGHT], 500),
       region.dunes
-        ? [at(1100, 424, 0.95, dune(far(0.1))), at(1010, 450, 0.7, dune(stage))]
-        : [grove(stage, [920, 1120], () => 416, 5, 1.1), hedge(stage, [900, 1130], 432, 0.6)],
-      at(around(150, 60), 480, 0.8, boulders(stage)),
-      at(770, 462, 0.55, sunbeds(stage, pick(region.accents))),
-      at(around(690, 20), 580, 1.1, sunbeds(stage)),
-      at(470, 590, 0.95, couple(stage)),
+        ? [at(1130, 410, 0.9, dune(far(0.1))), at(1040, 440, 0.7, dune(stage))]
+        : hedge(stage, [940, 1130], 400, 0.6),
+      at(around(130, 50), 450, 0.8, boulders(stage)),
+      at(810, 424, 0.45, sunbeds(stage, pick(region.accents))),
+      at(around(670, 15), 530, 0.9, sunbeds(stage)),
+      at(440, 584, 1, couple(stage)),
     ),
     plane(
       1,
-      framingTree(stage, 1040, 680, 0.92, -40),
-      framingTree(stage, 980, 716, around(1.36, 0.08), -around(110, 40)),
+      framingTree(stage, 1060, 730, around(1.45, 0.06), -around(70, 30)),
       at(1010, 740, 1, rosette(stage)),
     ),
+  ];
+}
+
+function deckchairs(stage) {
+  const { around, pick, region, light, accent } = stage;
+  const edge = (t, out) => [LEFT + t * (RIGHT - LEFT), 470 + 50 * t - out * 0.42];
+  return [
+    vista(stage, 320, 520),
+    shore(stage, edge, `V720H${LEFT}z`),
+    sandMarks(stage, [0, RIGHT], 570),
+    light.sunSize > 0 && at(around(760, 15), 570, 2.2, parasol(stage)),
+    at(640, 596, 1.25, deckchair(stage, accent)),
+    at(800, 606, 1.25, deckchair(stage, pick(region.accents))),
+    at(around(300, 60), 524, 0.7, couple(stage)),
+    at(60, 736, 1.3, rosette(stage)),
   ];
 }
 
@@ -107,14 +88,7 @@ function lagoon(stage) {
   const edge = (t, out) => [LEFT + t * (RIGHT - LEFT), 560 + 60 * Math.sin(t * 2.4) - out * 0.55];
   return [
     sky(stage, 350),
-    plane(
-      0.1,
-      range(stage, 351, [
-        [1020, 150],
-        [560, 120],
-        [770, 230],
-      ]),
-    ),
+    plane(0.1, range(stage, 351, [0, 0, 0, 120, 230, 150])),
     sea(stage, 350, 640),
     birds(stage, 480, 150),
     plane(
@@ -124,7 +98,7 @@ function lagoon(stage) {
     ),
     shore(stage, edge, `V720H${LEFT}z`),
     sandMarks(stage, [0, RIGHT], 650),
-    plane(0.7, at(around(760, 60), 660, 1.2, sunbeds(stage))),
+    plane(0.7, at(around(760, 60), 650, 1.05, sunbeds(stage))),
     plane(
       1,
       framingTree(stage, 30, 680, 0.9, 30),
@@ -134,7 +108,8 @@ function lagoon(stage) {
   ];
 }
 
-function fromAbove(stage) {
+function fromAbove({ brightly }) {
+  const stage = brightly();
   const { around, between, pick, region } = stage;
   const [deep, middle, shallow] = waterTones(stage);
   const slant = around(240, 100);
@@ -170,4 +145,4 @@ function fromAbove(stage) {
   ];
 }
 
-export const beach = [cove, lagoon, cove, fromAbove, lagoon];
+export const beach = [cove, lagoon, deckchairs, fromAbove];

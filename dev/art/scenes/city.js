@@ -2,38 +2,20 @@ import { CREAM, LAMP, mix, NAVY } from '../colour.js';
 import { fishingBoat, sailboat } from '../parts/boats.js';
 import { parasol, paving, streetLamp } from '../parts/furniture.js';
 import { street } from '../parts/houses.js';
-import { range } from '../parts/land.js';
 import { landmark } from '../parts/landmarks.js';
 import { couple } from '../parts/people.js';
-import { hedge } from '../parts/plants.js';
+import { pottedPlant } from '../parts/plants.js';
+import { range } from '../parts/ranges.js';
 import { balloon, birds, sky } from '../parts/sky.js';
+import { bigWheel, skyline, skyscraper } from '../parts/skyline.js';
 import { framingTree, grove } from '../parts/trees.js';
 import { stillWater } from '../parts/water.js';
 import { band, LEFT, RIGHT } from '../stage.js';
 import { at, box, fill, oval, pierced, rounded, series, sliver, stroke } from '../svg.js';
 
-function skyline({ far, between, chance, region }, base, distance, height) {
-  const building = (t) => {
-    const [x, top] = [LEFT + t * (RIGHT - LEFT), base - height * between(0.6, 1)];
-    return [
-      box(x, top, 52, base - top),
-      chance(0.2) && `M${x + 10} ${top + 1}v-34l11-44 11 44v34z`,
-      chance(0.25) && oval(x + 26, top, 21, 25),
-    ];
-  };
-  return fill(far(distance).shade(region.walls[0]), series(28, building));
-}
-
 const backdrop = (stage, base) => [
   sky(stage, base),
-  stage.plane(
-    0.05,
-    range(stage, base, [
-      [130, 260],
-      [930, 310],
-    ]),
-    skyline(stage, base, 0.7, 180),
-  ),
+  stage.plane(0.05, range(stage, base, [260, 0, 0, 0, 0, 310]), skyline(stage, base, 0.7, 180)),
   birds(stage, 250, 150),
 ];
 
@@ -118,6 +100,7 @@ function square(stage) {
     backdrop(stage, 480),
     street(far(0.3), [200, 900], 476, 0.95, [3, 4]),
     paving(stage, mix(region.sand, CREAM, 0.2), 474),
+    fill(stage.shadow, `M${LEFT} 490H250l130 56H260l170 84H270l150 90H${LEFT}z`),
     at(540, 480, 1.6, landmark(stage)),
     street(stage, [-50, 190], 494, 1.7, [4, 5]),
     street(stage, [820, 1100], 494, 1.7, [4, 5]),
@@ -126,11 +109,46 @@ function square(stage) {
     stroke(shade(region.rock), 2.5, `M${LEFT} 578H${RIGHT}M${LEFT} 588H${RIGHT}`),
     stroke(stage.shadow, 2, `M${LEFT} 384H${RIGHT}`),
     at(around(380, 50) + time * 20, 582, 1.2, tram(stage)),
-    at(around(660, 30), 540, 0.65, couple(stage)),
-    at(790, 660, 1.35, streetLamp(stage)),
+    at(around(730, 20), 530, 0.55, couple(stage)),
+    at(around(640, 30), 680, 1.15, couple(stage)),
+    at(820, 660, 1.35, streetLamp(stage)),
     framingTree(stage, 1070, 730, 1.1, -40),
-    hedge(stage, [-20, 180], 736, 1.6),
+    at(110, 700, 0.9, pottedPlant(stage)),
   ];
 }
 
-export const city = [riverside, square];
+function embankment(stage) {
+  const { around, between, far, lit, region } = stage;
+  const towers = (distance, count, tallest) =>
+    series(count, (t) =>
+      at(
+        around(520 + t * 500, 20),
+        450,
+        1,
+        skyscraper(
+          far(distance),
+          between(52, 76),
+          tallest * between(0.7, 1) * (1 - Math.abs(t - 0.4)),
+        ),
+      ),
+    );
+  const bank = [
+    region.highRise
+      ? [towers(0.45, 7, 320), towers(0.05, 6, 300)]
+      : at(around(760, 30), 440, 1.2, bigWheel(stage)),
+    at(around(340, 30), 420, 1.2, landmark(stage)),
+    street(stage, [LEFT, region.highRise ? 460 : RIGHT], 456, 0.95, [2, 2, 3]),
+    fill(lit(region.sand), band(454, 468)),
+  ];
+  return [
+    sky(stage, 456),
+    skyline(stage, 456, 0.7, 170),
+    birds(stage, 470, 120),
+    stillWater(stage, 468, bank),
+    bank,
+    grove(stage, [40, 1040], () => 452, 7, 0.75),
+    sailboat(stage, around(560, 90), 590, 1),
+  ];
+}
+
+export const city = [riverside, square, embankment];

@@ -2,9 +2,9 @@ import { CREAM, mix } from '../colour.js';
 import { fishingBoat, sailboat } from '../parts/boats.js';
 import { streetLamp } from '../parts/furniture.js';
 import { street } from '../parts/houses.js';
-import { range } from '../parts/land.js';
 import { landmark, lighthouse } from '../parts/landmarks.js';
 import { couple } from '../parts/people.js';
+import { range } from '../parts/ranges.js';
 import { birds, sky } from '../parts/sky.js';
 import { grove, tree } from '../parts/trees.js';
 import { sea, stillWater } from '../parts/water.js';
@@ -39,11 +39,7 @@ function mole(stage) {
   ];
   return [
     sky(stage, 380),
-    range(stage, 381, [
-      [560, 140],
-      [1040, 240],
-      [800, 270],
-    ]),
+    range(stage, 381, [0, 0, 0, 140, 270, 240]),
     sea(stage, 380, WATERLINE + 1),
     at(around(780, 70), 330, 0.92, landmark(far(0.1))),
     street(far(0.15), [610, 1100], 350, 0.95, [3, 4]),
@@ -65,11 +61,7 @@ function waterfront(stage) {
   ];
   return [
     sky(stage, QUAY),
-    range(stage, QUAY, [
-      [120, 250],
-      [980, 290],
-      [660, 310],
-    ]),
+    range(stage, QUAY, [250, 0, 0, 310, 0, 290]),
     at(around(620, 200), 330, 1.05, landmark(far(0.12))),
     stillWater(stage, WATERLINE, front),
     front,

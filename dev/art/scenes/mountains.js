@@ -1,10 +1,11 @@
 import { CREAM, mix, NAVY } from '../colour.js';
 import { sailboat } from '../parts/boats.js';
 import { cottage, pane } from '../parts/houses.js';
-import { dune, range, slope } from '../parts/land.js';
+import { dune, slope, undergrowth } from '../parts/land.js';
 import { landmark } from '../parts/landmarks.js';
 import { couple } from '../parts/people.js';
 import { rosette, wildflowers } from '../parts/plants.js';
+import { range } from '../parts/ranges.js';
 import { balloon, birds, sky } from '../parts/sky.js';
 import { framingTree, grove } from '../parts/trees.js';
 import { stillWater } from '../parts/water.js';
@@ -41,23 +42,16 @@ const balloons = (stage) =>
 
 function valley(stage) {
   const { around, far, plane, region, lit } = stage;
-  const back = slope(far(0.3), mix(region.ground, region.leaf, region.dunes ? 0 : 0.5), 410, 450);
+  const back = slope(far(0.3), undergrowth(region), 410, 450);
   const middle = slope(far(0.08), region.ground, 540, 460);
-  const front = slope(stage, mix(region.ground, region.sand, 0.15), 560, 680);
+  const front = slope(stage, mix(undergrowth(region), NAVY, 0.22), 520, 850);
   return [
     sky(stage, 470),
-    plane(
-      0.1,
-      range(stage, 470, [
-        [140, 230],
-        [980, 260],
-        [760, 250],
-        [520, 320],
-      ]),
-    ),
+    plane(0.1, range(stage, 470, [230, 0, 320, 0, 250, 260])),
     plane(
       0.25,
-      region.dunes && [at(180, 450, 1, dune(far(0.2))), at(900, 470, 1.1, dune(far(0.15)))],
+      region.barren &&
+        region.dunes && [at(180, 450, 1, dune(far(0.2))), at(900, 470, 1.1, dune(far(0.15)))],
       back.art,
       grove(far(0.3), [LEFT, RIGHT], back.levelAt, region.palms ? 12 : 44, 0.42),
     ),
@@ -66,7 +60,7 @@ function valley(stage) {
       middle.art,
       fill(
         lit(region.sand),
-        `M640 ${middle.levelAt(640) + 22}C480 560 860 560 700 700H860C960 550 540 560 660 ${middle.levelAt(640) + 22}z`,
+        `M640 ${middle.levelAt(640) + 22}C480 560 860 560 690 730H880C960 550 540 560 660 ${middle.levelAt(640) + 22}z`,
       ),
       grove(stage, [820, 1120], middle.levelAt, 6, 1.05),
       at(650, middle.levelAt(650) + 16, 0.5, landmark(stage)),
@@ -75,7 +69,7 @@ function valley(stage) {
     plane(
       1,
       front.art,
-      wildflowers(stage, [LEFT, 760], 660, 720),
+      wildflowers(stage, [LEFT, 480], 660, 720),
       at(340, front.levelAt(340) + 14, 1.05, couple(stage)),
       framingTree(stage, around(150, 20), 640, 0.62, 40),
       framingTree(stage, 40, 690, 1.05, 50),
@@ -87,12 +81,7 @@ function valley(stage) {
 function lake(stage) {
   const { around, far, lit, shade, plane, region } = stage;
   const farShore = [
-    range(stage, 440, [
-      [900, 230],
-      [120, 210],
-      [400, 220],
-      [640, 300],
-    ]),
+    range(stage, 440, [210, 0, 220, 300, 230, 0]),
     fill(
       far(0.15).lit(region.ground),
       `M${LEFT} 440V396Q200 400 470 436Q800 420 ${RIGHT} 384V440z`,

@@ -1,41 +1,18 @@
-import { CREAM, fade, mix, WHITE } from '../colour.js';
+import { fade, WHITE } from '../colour.js';
+import { sailboat } from '../parts/boats.js';
 import { paving, sunbeds } from '../parts/furniture.js';
 import { hotel } from '../parts/hotels.js';
-import { range } from '../parts/land.js';
 import { floater, parasolTop, towel, treetop } from '../parts/overhead.js';
 import { couple } from '../parts/people.js';
 import { climber, hedge, rosette } from '../parts/plants.js';
+import { basin, deckColour, ladder, swimRing, WATER } from '../parts/poolside.js';
+import { range } from '../parts/ranges.js';
 import { birds, sky } from '../parts/sky.js';
 import { framingTree, grove } from '../parts/trees.js';
 import { vista } from '../parts/vista.js';
-import { caustics, stillWater } from '../parts/water.js';
-import { band, LEFT, RIGHT } from '../stage.js';
-import { at, downward, fill, oval, rounded, series, stroke, turned, within } from '../svg.js';
-
-const WATER = ['#0aa2d0', '#2fd0e2', '#b0f5f0'];
-
-const deckColour = ({ region }) => mix(region.sand, CREAM, 0.45);
-
-const swimRing = ({ lit, shadow, accent, sway }) =>
-  at(
-    sway(12, 0.6),
-    sway(2, 2),
-    1,
-    stroke(fade(WHITE, 0.5), 1.5, oval(0, 7, 62, 15), oval(0, 8, 82, 21)),
-    fill(shadow, oval(8, 14, 46, 12)),
-    stroke(lit(WHITE), 17, oval(0, 0, 34, 12)),
-    stroke(lit(accent), 17, 'M-31-5q-6 5 0 10M31-5q6 5 0 10M-3-12h6M-4 12h8'),
-  );
-
-/** Water inside `outline`, which mirrors what stands on `shore`. */
-const basin = (stage, outline, shore, mirrored) => [
-  stroke(stage.lit(WHITE), 16, outline),
-  within(
-    outline,
-    stillWater(stage, shore, mirrored, WATER),
-    at(0, 3, 1, stroke(stage.shadow, 12, outline)),
-  ),
-];
+import { caustics, sea } from '../parts/water.js';
+import { band, LEFT } from '../stage.js';
+import { at, box, downward, fill, oval, rounded, series, stroke, turned, within } from '../svg.js';
 
 function courtyard(stage) {
   const { around, pick, plane, far } = stage;
@@ -46,14 +23,7 @@ function courtyard(stage) {
   ]);
   return [
     sky(stage, 400),
-    plane(
-      0.1,
-      range(stage, 402, [
-        [620, 200],
-        [90, 180],
-        [960, 250],
-      ]),
-    ),
+    plane(0.1, range(stage, 402, [180, 0, 0, 200, 0, 250])),
     birds(stage, 660, 90),
     plane(
       0.4,
@@ -81,37 +51,57 @@ function courtyard(stage) {
 }
 
 function infinity(stage) {
-  const { around, plane, lit, chance } = stage;
+  const { around, lit, chance } = stage;
   const resort = [
-    framingTree(stage, 560, 428, 0.56, -60),
-    at(around(860, 20), 430, 1.08, hotel(stage)),
+    framingTree(stage, 570, 428, 0.6, -60),
+    at(around(870, 20), 430, 1.08, hotel(stage)),
   ];
   return [
-    vista(stage, 310, 470),
-    plane(
-      0.5,
-      stillWater(stage, 446, resort, WATER),
-      fill(lit('#e2fbf8'), band(443, 448)),
-      fill(stage.shade(deckColour(stage)), `M440 436L540 486H${RIGHT}V436z`),
-      fill(lit(deckColour(stage)), `M440 436v-10H${RIGHT}v50H540z`),
-      resort,
-      hedge(stage, [510, 600], 434, 0.6),
-      [640, 810, 980].map((x) => at(x, 458, 0.58, sunbeds(stage))),
-      at(around(380, 80), 540, 1, swimRing(stage)),
-    ),
-    plane(
-      1,
-      fill(lit(WHITE), `M${LEFT} 590Q260 600 420 720H${LEFT}z`),
-      fill(lit(deckColour(stage)), `M${LEFT} 604Q230 612 380 720H${LEFT}z`),
-      chance(0.6)
-        ? framingTree(stage, 50, 690, 1.32, 80)
-        : at(-30, -10, [-1.2, 1.2], climber(stage)),
-      hedge(stage, [-20, 150], 730, 1.7),
-    ),
+    vista(stage, 290, 440),
+    paving(stage, deckColour(stage), 424),
+    basin(stage, `M${LEFT} 428H430l70 50H900l190 200H330L150 580H${LEFT}z`, 424, resort),
+    fill(lit(WATER[2]), box(LEFT, 418, 500, 14)),
+    resort,
+    hedge(stage, [520, 600], 434, 0.6),
+    [650, 820, 990].map((x) => at(x, 450, 0.56, sunbeds(stage))),
+    at(around(480, 60), 550, 1, swimRing(stage)),
+    at(200, 626, 1, ladder(stage)),
+    chance(0.6) ? framingTree(stage, 30, 700, 1.36, 60) : at(-30, -10, [-1.2, 1.2], climber(stage)),
+    at(50, 740, 1.1, rosette(stage)),
   ];
 }
 
-function fromAbove(stage) {
+function garden(stage) {
+  const { around, far, region, pick } = stage;
+  const outline =
+    'M420 452C560 440 900 440 1000 480S960 560 1020 620S800 760 560 730S300 640 360 580S260 466 420 452z';
+  const grounds = [
+    at(around(330, 20), 412, 0.92, hotel(stage)),
+    framingTree(stage, 690, 420, 0.62, 40),
+    framingTree(stage, 760, 424, 0.46, 70),
+  ];
+  return [
+    sky(stage, 330),
+    range(stage, 331, [230, 0, 190, 0, 0, 80]),
+    sea(stage, 330, 420),
+    sailboat(far(0.1), around(900, 40), 366, 0.5),
+    birds(stage, 760, 130),
+    paving(stage, deckColour(stage), 410),
+    hedge(stage, [640, 1100], 416, 0.55),
+    grounds,
+    basin(stage, outline, 420, grounds),
+    at(880, 432, 0.42, sunbeds(stage, pick(region.accents))),
+    at(560, 432, 0.45, couple(stage)),
+    at(180, 530, 0.9, sunbeds(stage)),
+    at(around(680, 90), 530, 0.9, swimRing(stage)),
+    at(322, 640, 0.9, ladder(stage)),
+    at(60, 740, 1.2, rosette(stage)),
+    at(1100, -14, 1.05, climber(stage)),
+  ];
+}
+
+function fromAbove({ brightly }) {
+  const stage = brightly();
   const { around, lit, shade, shadow, accent, pick } = stage;
   const deck = deckColour(stage);
   const outline = rounded(150, 270, 800, 380, pick([14, 190]));
@@ -156,4 +146,4 @@ function fromAbove(stage) {
   ];
 }
 
-export const pool = [courtyard, infinity, fromAbove, courtyard, infinity];
+export const pool = [courtyard, infinity, fromAbove, garden];

@@ -2,7 +2,8 @@ import { CREAM, fade, LAMP, mix, NAVY, WHITE, WOOD } from '../colour.js';
 import { balustrade, chair, glow, paving } from '../parts/furniture.js';
 import { climber, pottedPlant } from '../parts/plants.js';
 import { dish, fruitBowl } from '../parts/tableware.js';
-import { vista } from '../parts/vista.js';
+import { framingTree } from '../parts/trees.js';
+import { townAcrossWater, vista } from '../parts/vista.js';
 import { band } from '../stage.js';
 import { at, box, curve, fill, oval, series, sideways, stroke, within } from '../svg.js';
 
@@ -78,8 +79,13 @@ function awning(stage) {
   return [festoon(stage, 100), series(15, stripe)];
 }
 
-const terraceUnder = (roof) => (stage) => [
-  vista(stage, 310, 560),
+const shadeTrees = (stage) => [
+  festoon(stage, 50),
+  framingTree(stage, 20, 640, 1.3, 50),
+  framingTree(stage, 1090, 620, 1.2, -40),
+];
+
+const terrace = (stage, roof) => [
   paving(stage, stage.pick(['#e8a877', stage.region.sand]), 550),
   balustrade(stage, 552),
   roof(stage),
@@ -89,4 +95,8 @@ const terraceUnder = (roof) => (stage) => [
   at(1000, 690, 1.25, pottedPlant(stage)),
 ];
 
-export const restaurant = [pergola, awning].map(terraceUnder);
+export const restaurant = [
+  (stage) => [vista(stage, 310, 560), terrace(stage.brightly(), pergola)],
+  (stage) => [vista(stage, 310, 560), terrace(stage.brightly(), awning)],
+  (stage) => [townAcrossWater(stage, 300), terrace(stage.brightly(), shadeTrees)],
+];

@@ -87,8 +87,7 @@ const print = ({ lit, shadow, accent, region }) => [
 
 function bedroom(stage) {
   const { lit, shade, pick, region, light } = stage;
-  // Indoors the lamps are on after dark, so the room keeps its colours.
-  const indoors = light.lamps ? { ...stage, lit: (colour) => mix(colour, '#f5b070', 0.2) } : stage;
+  const indoors = stage.brightly();
   const wall = mix(pick([...region.walls, region.sea[1]]), CREAM, 0.6);
   const door = region.palms ? 'M130 560V220C130 30 590 30 590 220V560z' : box(130, 80, 460, 480);
   return [
@@ -114,9 +113,10 @@ function bedroom(stage) {
   ];
 }
 
-function balcony(stage) {
+function balcony(outdoors) {
+  const stage = outdoors.brightly();
   const { lit, shade, shadow, pick, region } = stage;
-  const wall = region.palms ? mix(pick(region.walls), CREAM, 0.55) : pick(region.walls);
+  const wall = mix(pick(region.walls), CREAM, 0.55);
   const openings = region.palms
     ? pick([
         ['M110 580V280C110-50 970-50 970 280V580z'],
@@ -125,8 +125,8 @@ function balcony(stage) {
     : ['M80 580V130L170 40H910l90 90V580z'];
   const facade = (paint) => pierced(paint, box(-300, -20, 1700, 600), openings);
   return [
-    vista(stage, 320, 570),
-    framingTree(stage, 130, 640, 0.95, 70),
+    vista(outdoors, 320, 570),
+    framingTree(outdoors, 130, 640, 0.95, 70),
     paving(stage, region.palms ? '#e8a877' : '#d6a36c', 560),
     balustrade(stage, 562),
     at(16, 4, 1, facade(shade(wall))),

@@ -1,7 +1,8 @@
 import { sailboat } from '../parts/boats.js';
-import { boulders, range } from '../parts/land.js';
+import { boulders } from '../parts/land.js';
 import { liner } from '../parts/liner.js';
 import { hedge, rosette } from '../parts/plants.js';
+import { range } from '../parts/ranges.js';
 import { birds, sky } from '../parts/sky.js';
 import { framingTree } from '../parts/trees.js';
 import { cape } from '../parts/vista.js';
@@ -12,17 +13,10 @@ function bowOn(stage) {
   const { around, far, time } = stage;
   return [
     sky(stage, 420),
-    stage.plane(
-      0.2,
-      range(stage, 421, [
-        [60, 130],
-        [760, 190],
-        [1000, 260],
-      ]),
-    ),
+    stage.plane(0.2, range(stage, 421, [130, 0, 0, 0, 190, 260])),
     sea(stage, 420),
     sailboat(far(0.15), around(90, 30), 460, 0.4),
-    at(around(170, 15) - time * 14, 510, 1.75, liner(stage, around(0.85, 0.1))),
+    at(around(170, 15) - time * 14, 510, 1.65, liner(stage, around(0.7, 0.06))),
     birds(stage, around(660, 80), 130),
   ];
 }
@@ -31,15 +25,7 @@ function alongTheCoast(stage) {
   const { around, far, plane, time } = stage;
   return [
     sky(stage, 380),
-    plane(
-      0.1,
-      range(stage, 381, [
-        [80, 170],
-        [560, 210],
-        [1020, 220],
-        [780, 270],
-      ]),
-    ),
+    plane(0.1, range(stage, 381, [170, 0, 0, 210, 270, 220])),
     sea(stage, 380),
     plane(0.2, at(330, 402, [-0.8, 0.8], cape(far(0.2)))),
     at(around(200, 20) - time * 16, 486, 1.04, liner(stage, 0.18)),

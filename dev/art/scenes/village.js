@@ -1,9 +1,10 @@
 import { CREAM, mix } from '../colour.js';
 import { sailboat } from '../parts/boats.js';
 import { cottage } from '../parts/houses.js';
-import { boulders, headland, range, slope } from '../parts/land.js';
+import { boulders, headland, slope, undergrowth } from '../parts/land.js';
 import { landmark } from '../parts/landmarks.js';
 import { climber, hedge, shrub, wildflowers } from '../parts/plants.js';
+import { range } from '../parts/ranges.js';
 import { birds, sky } from '../parts/sky.js';
 import { grove, tree } from '../parts/trees.js';
 import { sea } from '../parts/water.js';
@@ -32,11 +33,7 @@ function clifftop(stage) {
   const { around, far, lit, region } = stage;
   return [
     sky(stage, 340),
-    range(stage, 341, [
-      [400, 70],
-      [900, 230],
-      [100, 110],
-    ]),
+    range(stage, 341, [110, 0, 70, 0, 230, 0]),
     sea(stage, 340),
     birds(stage, 380, 170),
     sailboat(stage, around(220, 50), 470, 0.75),
@@ -48,7 +45,7 @@ function clifftop(stage) {
     terrace(stage, [490, 1040], 440, 1.1),
     terrace(stage, [420, 1040], 530, 1.25),
     at(270, 700, 1.5, headland(stage)),
-    hedge(stage, [440, 1100], 574, 1),
+    grove(stage, [420, 1060], () => 566, 4, 0.9),
     at(220, 690, 0.9, boulders(stage)),
     stage.chance(0.6) && region.palms && at(-20, -14, [-1.1, 1.1], climber(stage)),
   ];
@@ -58,14 +55,10 @@ function hilltop(stage) {
   const { around, far, lit, shade, region } = stage;
   const back = slope(far(0.35), region.ground, 400, 420);
   const middle = slope(stage, mix(region.ground, region.sand, 0.3), 540, 520);
-  const front = slope(stage, mix(region.ground, region.leaf, 0.4), 590, 670);
+  const front = slope(stage, undergrowth(region), 590, 670);
   return [
     sky(stage, 440),
-    range(stage, 440, [
-      [620, 220],
-      [110, 230],
-      [950, 290],
-    ]),
+    range(stage, 440, [230, 0, 0, 220, 0, 290]),
     birds(stage, 700, 130),
     back.art,
     grove(far(0.35), [0, 1080], back.levelAt, 14, 0.45),
@@ -81,9 +74,9 @@ function hilltop(stage) {
     series(12, (t) =>
       at(130 + t * 840, middle.levelAt(130 + t * 840) + 12, around(0.75, 0.2), shrub(stage)),
     ),
-    fill(lit(region.sand), 'M530 545C640 570 400 590 460 720H700C520 610 700 570 556 545z'),
     front.art,
-    wildflowers(stage, [LEFT, RIGHT], 672, 720),
+    fill(lit(region.sand), 'M530 545C640 570 400 590 460 720H700C520 610 700 570 556 545z'),
+    wildflowers(stage, [LEFT, 420], 650, 720),
     tree(stage, 60, 680, 3.4),
     tree(stage, 1010, 710, 2.8),
   ];
@@ -93,15 +86,13 @@ function rooftops(stage) {
   const { around, far } = stage;
   return [
     sky(stage, 360),
-    range(stage, 361, [
-      [520, 90],
-      [1000, 130],
-      [150, 150],
-    ]),
+    range(stage, 361, [150, 0, 90, 0, 0, 130]),
     sea(stage, 360),
     birds(stage, 330, 170),
     sailboat(far(0.1), around(290, 60), 440, 0.55),
-    tree(stage, 980, 540, 3),
+    fill(stage.lit(stage.region.ground), `M${LEFT} 680Q300 660 440 560T${RIGHT} 520V720H${LEFT}z`),
+    tree(stage, 980, 560, 3),
+    hedge(stage, [440, 1080], 590, 1.4),
     at(around(680, 30), 560, 1.95, landmark(stage)),
     terrace(stage, [330, 1000], 650, 1.7),
     terrace(stage, [-20, 300], 700, 1.9),
