@@ -1,4 +1,5 @@
 import PgBoss from 'pg-boss';
+import sql from 'sql-template-tag';
 
 const QUEUES = ['mail', 'push'];
 const BATCH_SIZE = 50;
@@ -15,8 +16,12 @@ const RETENTION = {
 export async function openQueue(db, log) {
   const boss = new PgBoss({ db, schedule: false, maintenanceIntervalSeconds: 15, ...RETENTION });
   boss.on('error', (error) => log.warn({ err: error }, 'job queue failed'));
-  await boss.start();
-  for (const name of QUEUES) await boss.createQueue(name, POLICY);
+  // Processes that make the same queue at once deadlock.
+  await db.transaction(async (turn) => {
+    await turn.run(sql`select pg_advisory_xact_lock(hashtext('queues'))`);
+    await boss.start();
+    for (const name of QUEUES) await boss.createQueue(name, POLICY);
+  });
 
   return {
     add: (transaction, name, items) =>
