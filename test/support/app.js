@@ -1,20 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import { languageFor } from '@solferd/rules/languages.js';
-import { merge } from 'es-toolkit';
 import { createInstance } from 'i18next';
 
 import { testCard } from './client.js';
+import { texts } from './texts.js';
 
 // Chromium's own reports of failed requests and blocked vibration, which are not the app's.
 const FROM_CHROMIUM =
   /^(Failed to load resource|WebSocket connection to|Blocked call to navigator\.vibrate)/;
-
-const TEXTS = new URL('../../mobile/src/i18n/texts/', import.meta.url);
-const texts = readdirSync(TEXTS).reduce(
-  (all, file) => merge(all, JSON.parse(readFileSync(new URL(file, TEXTS)))),
-  {},
-);
 
 /** The app in a browser context, with the things that a person does to it. */
 export async function attachApp(context, server) {
@@ -85,12 +77,12 @@ export async function attachApp(context, server) {
     },
 
     /** Fills in Payment with one of the stand-in's cards, and presses its button. */
-    async pay(cardName) {
+    async pay(cardName, clickOptions) {
       const { number, expiry, cvc } = testCard(cardName);
       await field(t('payment.cardNumber')).fill(number);
       await field(t('payment.expiry')).fill(expiry);
       await field(t('payment.cvc')).fill(cvc);
-      await page.getByRole('button').last().click();
+      await page.getByRole('button').last().click(clickOptions);
     },
 
     /** Airplane mode: nothing reaches the server, but the app itself still starts, as on a phone. */
