@@ -1,3 +1,6 @@
+// East of UTC, a date that passes through UTC by mistake comes out a day early.
+process.env.TZ = 'Europe/Oslo';
+
 const UNCOMPILED = [
   '(jest-)?react-native',
   '@react-native',

@@ -1,0 +1,183 @@
+import { MINUTE } from '@solferd/rules/dates.js';
+
+import { expect, test } from '../support/fixtures.js';
+
+async function bookingWithFlights(server, flights, columns) {
+  const refs = flights.map(() => crypto.randomUUID());
+  await server.import(
+    'flights',
+    flights.map(([from_iata, scheduled_dep, to_iata, scheduled_arr], at) => ({
+      ref: refs[at],
+      flight_no: `SF 61${at}`,
+      from_iata,
+      to_iata,
+      scheduled_dep,
+      scheduled_arr,
+      updated_at: '2027-01-05T09:30:00Z',
+    })),
+  );
+  return server.makeBooking({ out_flight: refs[0], home_flight: refs[1], ...columns });
+}
+
+const julyOnCrete = (server) =>
+  bookingWithFlights(
+    server,
+    [
+      ['OSL', '2027-07-03T06:05:00+02:00', 'CHQ', '2027-07-03T11:00:00+03:00'],
+      ['CHQ', '2027-07-10T23:30:00+03:00', 'OSL', '2027-07-11T02:30:00+02:00'],
+    ],
+    { destination: 'crete', start_date: '2027-07-03', end_date: '2027-07-11' },
+  );
+
+test('acceptance 4: a minute after 2 h 05 min the countdown reads 2 h 04 min', async ({
+  app,
+  server,
+}) => {
+  const { booking, trip } = await server.traveller({ departs_in_min: 130 });
+  await app.page.clock.install();
+  await app.signIn(booking);
+
+  await app.page.clock.pauseAt(Date.parse(trip.booking.departure_at) - 125 * MINUTE);
+  await expect(app.role('timer')).toHaveText('2 h 05 min');
+  await app.page.clock.runFor(MINUTE);
+  await expect(app.role('timer')).toHaveText('2 h 04 min');
+  await app.page.clock.fastForward(124 * MINUTE);
+  await expect(app.text('Enjoy your holiday')).toBeVisible();
+});
+
+test('the countdown is right as soon as the app is resumed', async ({ app, server }) => {
+  const { booking, trip } = await server.traveller({ departs_in_min: 600 });
+  await app.page.clock.install();
+  await app.signIn(booking);
+  await app.page.clock.pauseAt(Date.parse(trip.booking.departure_at) - 590 * MINUTE);
+  await expect(app.role('timer')).toHaveText('9 h 50 min');
+
+  await app.page.clock.setSystemTime(Date.parse(trip.booking.departure_at) - 61 * MINUTE);
+  await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(app.role('timer')).toHaveText('1 h 01 min');
+});
+
+test('acceptance 5: offline, Weather shows the last forecast, its date and the banner', async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await server.makeBooking());
+  await expect(app.button(/^Weather/)).toContainText('°');
+  await app.page.context().setOffline(true);
+  await app.button(/^Weather/).click();
+
+  await expect(app.text('Connect to see the forecast')).toBeVisible();
+  await expect(app.text(/Forecast from \d+\s\w+ at \d\d:\d\d/)).toBeVisible();
+  await expect(app.text(/^\d+° \/ \d+°$/)).toHaveCount(4);
+});
+
+test("case 1: flight times are the airports' own on a phone set to Bangkok", async ({
+  newPhone,
+  server,
+}) => {
+  const app = await newPhone({ timezoneId: 'Asia/Bangkok' });
+  const flights = [['OSL', '2027-02-06T06:00:00Z', 'LPA', '2027-02-06T11:45:00Z']];
+  await app.signIn(
+    await bookingWithFlights(server, flights, { start_date: '2027-02-06', end_date: '2027-02-13' }),
+  );
+  await app.button(/^Flights/).click();
+  await expect(app.role('group', 'Outbound')).toContainText(
+    /07:00\s*OSL.*11:45\s*LPA.*5\sh 45\smin.*Last updated 5\sJanuary at 16:30/s,
+  );
+});
+
+test('case 2: an arrival past midnight is marked +1', async ({ app, server }) => {
+  await app.signIn(await julyOnCrete(server));
+  await app.button(/^Flights/).click();
+  await expect(app.role('group', 'Return')).toContainText(
+    /Saturday 10\sJuly.*23:30\s*CHQ.*02:30\+1\s*OSL.*Flight time\s*4\sh(?! \d)/s,
+  );
+});
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test(`case 3: a trip that starts on 3 July does so in ${timezoneId} too`, async ({
+    newPhone,
+    server,
+  }) => {
+    const app = await newPhone({ timezoneId });
+    await app.signIn(await julyOnCrete(server));
+    await expect(app.text('3 July 2027', { exact: true })).toBeVisible();
+  });
+}
+
+test('case 18: My Trip opens in airplane mode, and on Wi-Fi that answers with its own page', async ({
+  app,
+  server,
+}) => {
+  const booking = await server.makeBooking();
+  await app.signIn(booking);
+  async function expectTripAfterRestart() {
+    await app.open();
+    await expect(app.text('You are offline')).toBeVisible();
+    await expect(app.role('timer')).toBeVisible();
+    await expect(app.text(booking.booking_number)).toBeVisible();
+  }
+
+  await app.goOffline();
+  await expectTripAfterRestart();
+  for (const status of [200, 401]) {
+    await app.page.route(`${server.url}/**`, (route) =>
+      route.fulfill({ status, contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' }),
+    );
+    await expectTripAfterRestart();
+    await Promise.all([app.page.waitForResponse('**/weather'), app.button(/^Weather/).click()]);
+  }
+
+  await app.page.unrouteAll();
+  await app.goOnline();
+  const [answer] = await Promise.all([app.page.waitForResponse(`${server.url}/trip`), app.open()]);
+  expect(answer.status()).toBe(304);
+});
+
+test('Hotel shows the room and the week, and the address where there is no map', async ({
+  app,
+  server,
+}) => {
+  const { booking, trip } = await server.traveller();
+  const { description, facilities, activities, address, lat } = trip.hotel;
+  await app.signIn(booking);
+  await app.button(/^Hotel/).click();
+  for (const words of [
+    description,
+    facilities[0],
+    'Double room with sea view',
+    address,
+    lat.toFixed(4),
+    ...activities.map(({ title }) => title),
+  ]) {
+    await expect(app.text(words).first()).toBeVisible();
+  }
+});
+
+test('a damaged store costs neither the session nor the app', async ({ app, server }) => {
+  await app.signIn(await server.makeBooking());
+  const damage = (text) =>
+    app.page.evaluate(
+      (broken) =>
+        Object.keys(localStorage).forEach(
+          (key) => /^solferd\/.+\//.test(key) && localStorage.setItem(key, broken),
+        ),
+      text,
+    );
+
+  for (const text of [
+    '{"version":1,"da',
+    'null',
+    '{"version":1,"data":7}',
+    '{"version":1,"data":[null]}',
+    '{"version":1,"data":{"data":5,"days":5,"items":5}}',
+  ]) {
+    await damage(text);
+    await app.open();
+    await expect(app.role('timer').or(app.button('Load my trip afresh'))).toBeVisible();
+    if (await app.button('Load my trip afresh').isVisible())
+      await app.button('Load my trip afresh').click();
+    await expect(app.button(/^Weather/)).toContainText('°');
+  }
+  app.complaints.length = 0;
+});
