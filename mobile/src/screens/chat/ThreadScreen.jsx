@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { id as anId } from '@solferd/rules/fields.js';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { chatRequests } from '../../api/chat';
 import { CloseThread } from '../../components/chat/CloseThread';
@@ -8,19 +9,22 @@ import { useConversation } from '../../hooks/useConversation';
 import { useRemote } from '../../hooks/useRemote';
 import { useWords } from '../../hooks/useWords';
 
-export default function ThreadScreen() {
+function GuideThread({ id }) {
   const { t } = useWords();
-  const { id } = useLocalSearchParams();
   const thread = useConversation(id, 'thread');
   const booking = useRemote(thread && chatRequests.booking(id)).currentData;
 
   return (
     <Conversation
-      key={id}
       threadKey={id}
       title={booking?.lead_name ?? t('inbox.thread')}
       action={thread && <CloseThread thread={thread} />}
       pinned={thread && booking && <ThreadBooking thread={thread} booking={booking} />}
     />
   );
+}
+
+export default function ThreadScreen() {
+  const { data: id } = anId.safeParse(useLocalSearchParams().id);
+  return id ? <GuideThread key={id} id={id} /> : <Redirect href="/inbox" />;
 }
