@@ -8,7 +8,7 @@ const phoneZoneAt = (instant) => [{ from: 0, offset: -new Date(instant).getTimez
 
 const unbroken = (fact) => (fact.length > 14 ? fact : fact.replaceAll(' ', '\u00a0'));
 
-function wordsFor(t, language) {
+export function wordsFor(t, language) {
   const date = (day, style) => formatDate(day, language, style);
 
   return {
