@@ -1,1 +1,25 @@
-export const TipsLink = () => null;
+import { mayWriteTips } from '@solferd/rules/tips.js';
+import { router } from 'expo-router';
+
+import { useBookingStatus } from '../../hooks/useBookingStatus';
+import { useTrip } from '../../hooks/usePocket';
+import { useWords } from '../../hooks/useWords';
+import { Card } from '../Card';
+import { LinkRow } from '../LinkRow';
+import { CATEGORY_LOOKS } from './categories';
+
+export function TipsLink() {
+  const { t } = useWords();
+  const { booking, destination } = useTrip();
+  const mayWrite = mayWriteTips(useBookingStatus(booking));
+  return (
+    <Card>
+      <LinkRow
+        {...CATEGORY_LOOKS.general}
+        title={t('tips.title')}
+        detail={t(mayWrite ? 'tips.readAndShare' : 'tips.read')}
+        onPress={() => router.push(`/tips/${destination.id}`)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { FlatList } from 'react-native';
+
+import { useTask } from '../../hooks/useTask';
+import { ErrorState } from '../EmptyState';
+import { Loaded } from '../Loaded';
+import { screenContent } from '../Screen';
+import { Skeleton } from '../Skeleton';
+
+function ListEnd({ query }) {
+  if (query.isFetchingNextPage) return <Skeleton cards={1} />;
+  return query.isFetchNextPageError ? (
+    <ErrorState problem={query.error} onRetry={query.fetchNextPage} />
+  ) : null;
+}
+
+/** The tips of a `useRemotePages` query under a `header`, with more fetched as the end nears. */
+export function TipList({ query, header, empty, renderTip }) {
+  const refresh = useTask(async () => query.refetch());
+  const hasMore = query.hasNextPage && !query.isFetching && !query.isError;
+  return (
+    <FlatList
+      tabIndex={0}
+      data={query.currentData?.pages.flatMap((page) => page.items) ?? []}
+      renderItem={({ item }) => renderTip(item)}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
+      onEndReached={() => hasMore && query.fetchNextPage()}
+      contentContainerStyle={screenContent}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={<ListEnd query={query} />}
+    />
+  );
+}
