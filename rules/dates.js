@@ -11,6 +11,9 @@ export const addDays = (date, days) => new Date(msOf(date) + days * DAY).toISOSt
 
 export const daysBetween = (from, to) => (msOf(to) - msOf(from)) / DAY;
 
+export const datesFrom = (first, last) =>
+  Array.from({ length: daysBetween(first, last) + 1 }, (_, days) => addDays(first, days));
+
 /** Monday is 1 and Sunday is 7. */
 export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 

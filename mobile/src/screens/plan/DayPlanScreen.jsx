@@ -1,0 +1,104 @@
+import { planDays } from '@solferd/rules/dayPlan.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { LinkRow } from '../../components/LinkRow';
+import { ProblemNotice } from '../../components/Notice';
+import { PlanDay } from '../../components/plan/PlanDay';
+import { Screen, screenContent } from '../../components/Screen';
+import { useParts } from '../../hooks/useParts';
+import { usePlan } from '../../hooks/usePlan';
+import { useTrip } from '../../hooks/usePocket';
+import { useTask } from '../../hooks/useTask';
+import { useTripRefresh } from '../../hooks/useTripRefresh';
+import { useWords } from '../../hooks/useWords';
+import { calendarFile } from '../../utils/calendar';
+
+function StarHint() {
+  const { t } = useWords();
+  const { hotel } = useTrip();
+  if (!hotel?.activities.some(({ kind }) => kind === 'activity')) return null;
+  return (
+    <Card>
+      <LinkRow
+        icon="star-outline"
+        tone="good"
+        title={t('plan.addActivities')}
+        detail={t('plan.howToStar')}
+        onPress={() => router.push('/hotel')}
+      />
+    </Card>
+  );
+}
+
+export default function DayPlanScreen() {
+  const words = useWords();
+  const { t } = words;
+  const { sharing } = useParts();
+  const { booking } = useTrip();
+  const { entries, next, today } = usePlan();
+  const [lookingBack, setLookingBack] = useState(false);
+  const refresh = useTask(useTripRefresh());
+  const share = useTask(async () => sharing.shareFile(calendarFile(booking, entries, words)));
+
+  if (entries.length === 0) {
+    return (
+      <Screen title={t('plan.title')}>
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('plan.none')}
+          message={t('trip.notIncluded')}
+        />
+      </Screen>
+    );
+  }
+
+  const days = planDays(booking, entries);
+  const fromToday = days.filter(({ date }) => date >= today);
+  const shown = lookingBack || fromToday.length === 0 ? days : fromToday;
+
+  return (
+    <Screen
+      title={t('plan.title')}
+      subtitle={t('flights.localTimes')}
+      offline={t('flights.offline')}
+      scroll={false}
+      footer={
+        <>
+          <ProblemNotice problem={share.problem} />
+          <Button
+            icon="calendar-plus"
+            label={t('plan.addToCalendar')}
+            busy={share.busy}
+            onPress={share.run}
+          />
+        </>
+      }>
+      <FlatList
+        tabIndex={0}
+        data={shown}
+        keyExtractor={({ date }) => date}
+        renderItem={({ item }) => <PlanDay day={item} today={today} nextId={next?.id} />}
+        refreshing={refresh.busy}
+        onRefresh={refresh.run}
+        contentContainerStyle={screenContent}
+        ListHeaderComponent={
+          shown.length < days.length ? (
+            <Button
+              compact
+              variant="tinted"
+              icon="history"
+              label={t('plan.earlier')}
+              onPress={() => setLookingBack(true)}
+            />
+          ) : null
+        }
+        ListFooterComponent={StarHint}
+      />
+    </Screen>
+  );
+}
