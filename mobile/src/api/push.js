@@ -1,0 +1,3 @@
+export const pushRequests = {
+  register: (data) => ({ method: 'put', url: '/session/push', data }),
+};
