@@ -24,7 +24,12 @@ const ACTIVITIES = [
 function leg(direction, departs, { delay = 0, ...facts } = {}) {
   const [from_zone, to_zone] = direction === 'out' ? [OSLO, CANARY] : [CANARY, OSLO];
   const latest_dep = msOf(departs) + delay * MINUTE;
-  const times = { scheduled_dep: departs, latest_dep, latest_arr: latest_dep + 345 * MINUTE };
+  const times = {
+    scheduled_dep: departs,
+    scheduled_arr: msOf(departs) + 345 * MINUTE,
+    latest_dep,
+    latest_arr: latest_dep + 345 * MINUTE,
+  };
   return { direction, from_zone, to_zone, ...times, has_seat_map: true, seats: [], ...facts };
 }
 
