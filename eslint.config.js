@@ -20,6 +20,10 @@ const NOT_ON_HERMES = {
   selector: 'MemberExpression[property.name=/^(toSorted|groupBy|withResolvers|fromAsync)$/]',
   message: "The phones' JavaScript engine lacks this.",
 };
+const MISCOMPILED = {
+  selector: 'ObjectPattern > Property[computed=true] ~ RestElement',
+  message: "The app's Babel preset can lose a computed key here, which then stays in the rest.",
+};
 const LITERAL_COLOUR = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Colours come from the theme.',
@@ -73,7 +77,10 @@ export default defineConfig([
     ignores: TESTS,
     rules: forbidImports(tooling, handedIn('gateways')),
   },
-  { files: ['rules/*.js'], rules: { 'no-restricted-syntax': ['error', NOT_ON_HERMES] } },
+  {
+    files: ['rules/*.js'],
+    rules: { 'no-restricted-syntax': ['error', NOT_ON_HERMES, MISCOMPILED] },
+  },
   {
     files: ['mobile/{app,src}/**/*.{js,jsx}'],
     ignores: ['mobile/src/theme/**'],
@@ -89,7 +96,7 @@ export default defineConfig([
         'Buffer',
         'Intl',
       ],
-      'no-restricted-syntax': ['error', NOT_ON_HERMES, LITERAL_COLOUR, LITERAL_TEXT],
+      'no-restricted-syntax': ['error', NOT_ON_HERMES, MISCOMPILED, LITERAL_COLOUR, LITERAL_TEXT],
     },
   },
 ]);

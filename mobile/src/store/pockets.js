@@ -28,8 +28,7 @@ export const EMPTY_POCKET = pocketReducer(undefined, { type: 'pocket/made' });
 export function pocketsReducer(pockets = {}, action) {
   if (accountAdded.match(action)) return { [action.payload.id]: EMPTY_POCKET, ...pockets };
   if (accountRemoved.match(action)) {
-    const { [action.payload]: _removed, ...others } = pockets;
-    return others;
+    return Object.fromEntries(Object.entries(pockets).filter(([id]) => id !== action.payload));
   }
 
   const id = action.meta?.account;
