@@ -11,14 +11,14 @@ import { LinkRow } from '../LinkRow';
 import { AllowButton } from './AllowButton';
 
 /** Says what notifications are for before the phone asks, since iOS asks only once. */
-export function NotificationOffer() {
+export function NotificationOffer({ style }) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const role = useRole();
   if (!useSelector(selectOfferOpen)) return null;
 
   return (
-    <Card>
+    <Card style={style}>
       <LinkRow
         icon="bell-ring-outline"
         tone="orange"

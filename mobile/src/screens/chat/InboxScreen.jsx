@@ -10,6 +10,7 @@ import { ThreadCard } from '../../components/chat/ThreadCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Overlap } from '../../components/NavyPanel';
+import { NotificationOffer } from '../../components/notifications/NotificationOffer';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
@@ -85,6 +86,7 @@ export default function InboxScreen() {
         }
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={top}
+        ListFooterComponent={<NotificationOffer style={styles.offer} />}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
@@ -94,5 +96,6 @@ export default function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
+  offer: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
   phase: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.md },
 });
