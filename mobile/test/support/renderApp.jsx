@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createPayments } from '../../src/api/payments';
@@ -23,19 +23,13 @@ function secretsInMemory() {
   };
 }
 
-/**
- * Starts a fresh install against the test server, signed in if given a `session`, and opens `path`.
- * Other options replace the phone's parts. Answers the `store` and the `realtime` emitter.
- */
-export async function renderApp({ session, path, ...parts } = {}) {
-  await AsyncStorage.clear();
+function launch(parts) {
   const apiUrl = process.env.API_URL;
   const realtime = createEmitter();
   const createStore = jest.spyOn(stores, 'createStore');
   const Root = createRoot({
     apiUrl,
     realtime,
-    secrets: secretsInMemory(),
     payments: createPayments(apiUrl),
     files,
     sharing,
@@ -47,10 +41,27 @@ export async function renderApp({ session, path, ...parts } = {}) {
   const store = createStore.mock.results.at(-1).value;
 
   const view = render(<Root />);
-  await waitFor(() => view.getByRole('tab', { name: 'Profile' }));
+  return { store, realtime, view };
+}
+
+/**
+ * Starts a fresh install against the test server, signed in if given a `session`, and opens `path`.
+ * Other options replace the phone's parts. Answers the `store`, the `realtime` emitter, and
+ * `restart`, which starts the app again on what it has stored.
+ */
+export async function renderApp({ session, path, ...parts } = {}) {
+  await AsyncStorage.clear();
+  const phone = { secrets: secretsInMemory(), ...parts };
+  const { store, realtime, view } = await launch(phone);
+  await view.findByRole('tab', { name: 'Profile' });
   if (session) await act(() => store.dispatch(adoptSession(session)));
   if (session?.account.role === 'traveller')
     await act(() => store.dispatch(refreshTrip(session.account.id)));
   if (path) await act(async () => router.navigate(path));
-  return { store, realtime };
+
+  function restart() {
+    view.unmount();
+    return launch(phone);
+  }
+  return { store, realtime, restart };
 }
