@@ -17,4 +17,11 @@ export const partyAndDates = z.object({
   travellers: z.coerce.number().int().min(1).max(MAX_PARTY).default(USUAL_PARTY),
 });
 
+const dateOrBlank = z.preprocess((typed) => typed || undefined, date.optional());
+
+/** The same two days, as a form asks for them. */
+export const departureDays = z
+  .object({ from: dateOrBlank, to: dateOrBlank })
+  .refine(({ from, to }) => !(from > to), { path: ['to'], error: 'before_earliest' });
+
 export const isFilm = (url) => /\.(mp4|m4v|mov|webm|m3u8)([?#]|$)/i.test(url);

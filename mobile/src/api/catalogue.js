@@ -1,0 +1,5 @@
+export const catalogueRequests = {
+  inspiration: () => ({ url: '/inspiration' }),
+  search: (params) => ({ url: '/search', params }),
+  product: (id) => ({ url: `/products/${id}` }),
+};

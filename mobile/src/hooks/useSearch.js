@@ -1,0 +1,32 @@
+import { SORTS, USUAL_PARTY } from '@solferd/rules/search.js';
+import { useEffect, useState } from 'react';
+
+import { catalogueRequests } from '../api/catalogue';
+import { useRemotePages } from './useRemote';
+
+const TYPING_PAUSE = 200;
+
+/** A wish may also have `type`, `from`, `to`, and a `topic`: `{ kind, id, name }`. */
+export const ANY_HOLIDAY = { text: '', travellers: USUAL_PARTY, sort: SORTS[0] };
+
+function useAfterPause(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text && settled;
+}
+
+/** The `products` found so far. While a new wish loads, the last one's stay, marked `outdated`. */
+export function useSearch({ text, topic, ...filters }) {
+  const q = useAfterPause(text.trim());
+  const query = useRemotePages(
+    catalogueRequests.search({ q, ...filters, ...(topic && { [topic.kind]: topic.id }) }),
+  );
+  const shown = query.isError ? query.currentData : query.data;
+  const found = shown?.pages.flatMap((page) => page.items) ?? [];
+  // A product whose price rises between two pages is on both.
+  const products = [...new Map(found.map((product) => [product.id, product])).values()];
+  return { query, products, outdated: !query.currentData };
+}
