@@ -50,3 +50,5 @@ jest.mock('expo-constants', () => ({
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
+// The app loads the icons' font at launch, which a test of one component skips.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
