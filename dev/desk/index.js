@@ -8,7 +8,7 @@ import { deskPage, MAX_DELAY_MINUTES } from './deskPage.js';
 import { findBookedFlights, reportFlight } from './flights.js';
 
 // The server's own policy would have browsers send these forms over https.
-const PLAIN_HTTP_POLICY = "default-src 'self'; style-src 'unsafe-inline'";
+const PLAIN_HTTP_POLICY = "default-src 'self' data:; style-src 'unsafe-inline'";
 
 const flightNews = z.object({
   ref: text(100),

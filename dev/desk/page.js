@@ -33,6 +33,7 @@ export const page = (title, content) =>
   html`<!doctype html>
     <html lang="en">
       <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <link rel="icon" href="data:," />
       <title>${title}</title>
       <style>
         body {

@@ -28,7 +28,8 @@ const themesOf = (place) => [
 
 function flightTo(place) {
   const minutes = flightMinutes(place.homes[0].km);
-  const lasting = (hour) => `${Math.floor(minutes / 60)} ${hour} ${minutes % 60} min`;
+  const lasting = (hour) =>
+    `${Math.floor(minutes / 60)} ${hour} ${String(minutes % 60).padStart(2, '0')} min`;
   return {
     place,
     ref: `${place.ref}-flight`,
@@ -105,14 +106,19 @@ export function inventProducts(places, dice, count) {
   return products.slice(0, wanted);
 }
 
+// The main destinations' stays have the most to show, so they are rated to come first.
+function ratingOf({ type, place }, dice) {
+  const tenths = dice.between(38, type === 'flight' ? 41 : 45);
+  return (place.isMain ? tenths + 4 : tenths) / 10;
+}
+
 export const productRow = (product, dice) => ({
   ...pick(product, ['ref', 'type', 'themes', 'media_urls', ...inBoth('name')]),
   destination: product.place.ref,
   hotel: product.hotel?.ref,
   facts_nb: [...product.facts_nb, ...FACTS[product.type].nb].join('\n'),
   facts_en: [...product.facts_en, ...FACTS[product.type].en].join('\n'),
-  rating:
-    (dice.between(38, product.type === 'flight' ? 41 : 45) + (product.place.isMain ? 4 : 0)) / 10,
+  rating: ratingOf(product, dice),
 });
 
 export function roomRows(product) {
