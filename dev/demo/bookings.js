@@ -1,9 +1,12 @@
+import { seatsIn } from '@solferd/rules/cabin.js';
 import { addDays, HOUR, MINUTE, msOf } from '@solferd/rules/dates.js';
 import { importRows } from '@solferd/server/imports/importRows.js';
-import { keyBy, pick } from 'es-toolkit';
+import { chunk, keyBy, pick } from 'es-toolkit';
 import moment from 'moment-timezone';
 
+import { SEAT_LAYOUTS } from './basics.js';
 import { START_TIMES } from './catalogue/departures.js';
+import { createDice } from './catalogue/dice.js';
 import { loadPlaces } from './catalogue/places.js';
 import { flightRow, takeOff } from './catalogue/timetable.js';
 import { flightStatusRow } from './flightStatus.js';
@@ -31,6 +34,16 @@ function flightsFor(demo, place, startDate, now) {
   }));
 }
 
+/** Couples in about a third of the cabin, in the same seats at every start. */
+function soldSeatsOn(flight) {
+  const dice = createDice(1);
+  const seats = seatsIn(SEAT_LAYOUTS.find(({ ref }) => ref === flight.seat_layout));
+  return chunk(seats, 2)
+    .filter(() => dice.between(1, 3) === 1)
+    .flat()
+    .map(({ code }) => ({ flight: flight.ref, code }));
+}
+
 function transfersFor({ booking_number }, place, [out, home]) {
   const pickUp = (direction, instant, place_nb, place_en) => ({
     booking_number,
@@ -56,6 +69,7 @@ async function seedBooking(context, demo, place) {
   const [out, home] = flights;
   if (out) {
     await importRows(context, 'flights', flights);
+    await importRows(context, 'sold-seats', flights.flatMap(soldSeatsOn));
     await importRows(context, 'flight-status', [
       flightStatusRow(out, now, demo.out),
       flightStatusRow(home, now, demo.home),
