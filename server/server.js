@@ -15,7 +15,7 @@ export async function startServer({ prepare, extraRoutes, ...parts }) {
   await prepare?.(context);
   const http = createServer(createApp(context, extraRoutes));
   const stopRealtime = await startRealtime(context, http);
-  const stopJobs = await startJobs(context);
+  const stopJobs = startJobs(context);
 
   const { HOST, PORT } = context.settings;
   await once(http.listen(PORT, HOST), 'listening');

@@ -1,8 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import PgBoss from 'pg-boss';
 import sql from 'sql-template-tag';
 
 const QUEUES = ['mail', 'push'];
 const BATCH_SIZE = 50;
+const POLL_EVERY = 500;
+const STOP_WITHIN = 10_000;
 // Retries double their wait, and so span a day or more.
 const POLICY = { retryLimit: 16, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
 // A job holds addresses and messages. A failed one stays for a day, so that the metrics show it.
@@ -15,13 +19,43 @@ const RETENTION = {
 /** Deliveries that must happen if, and only if, the transaction that causes them commits. */
 export async function openQueue(db, log) {
   const boss = new PgBoss({ db, schedule: false, maintenanceIntervalSeconds: 15, ...RETENTION });
-  boss.on('error', (error) => log.warn({ err: error }, 'job queue failed'));
+  const warn = (error) => log.warn({ err: error }, 'job queue failed');
+  boss.on('error', warn);
   // Processes that make the same queue at once deadlock.
   await db.transaction(async (turn) => {
     await turn.run(sql`select pg_advisory_xact_lock(hashtext('queues'))`);
     await boss.start();
     for (const name of QUEUES) await boss.createQueue(name, POLICY);
   });
+
+  const stopper = new AbortController();
+  const workers = [];
+
+  // One failed delivery must not fail, and so repeat, the rest of its batch.
+  async function deliverBatch(name, deliver) {
+    const attempt = ({ id, data }) =>
+      deliver(data).catch((error) => {
+        log.warn({ err: error, queue: name }, 'delivery failed');
+        return boss.fail(name, id, { message: error.message });
+      });
+    const jobs = await boss.fetch(name, { batchSize: BATCH_SIZE });
+    await Promise.all(jobs.map(attempt));
+    if (jobs.length > 0)
+      await boss.complete(
+        name,
+        jobs.map(({ id }) => id),
+      );
+    return jobs.length;
+  }
+
+  // Not `boss.work`, which doesn't await `complete`: a lost connection there ends the process.
+  async function keepDelivering(name, deliver) {
+    const { signal } = stopper;
+    while (!signal.aborted) {
+      const count = await deliverBatch(name, deliver).catch(warn);
+      if (count !== BATCH_SIZE) await sleep(POLL_EVERY, null, { signal }).catch(() => {});
+    }
+  }
 
   return {
     add: (transaction, name, items) =>
@@ -30,20 +64,12 @@ export async function openQueue(db, log) {
         { db: transaction },
       ),
 
-    async work(name, deliver) {
-      // One failed delivery must not fail, and so repeat, the rest of its batch.
-      const attempt = (job) =>
-        deliver(job.data).catch((error) => {
-          log.warn({ err: error, queue: name }, 'delivery failed');
-          return boss.fail(name, job.id, { message: error.message });
-        });
-      const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: 0.5 };
-      const worker = await boss.work(name, options, async (jobs) => {
-        await Promise.all(jobs.map(attempt));
-        if (jobs.length === BATCH_SIZE) boss.notifyWorker(worker);
-      });
-    },
+    work: (name, deliver) => workers.push(keepDelivering(name, deliver)),
 
-    stop: () => boss.stop({ close: false, timeout: 10_000 }),
+    async stop() {
+      stopper.abort();
+      await Promise.race([Promise.all(workers), sleep(STOP_WITHIN, null, { ref: false })]);
+      await boss.stop({ close: false });
+    },
   };
 }

@@ -34,9 +34,9 @@ async function repeat(context, { run, every }, signal) {
 }
 
 /** Starts the deliveries and the sweeps, and answers a function that stops the sweeps. */
-export async function startJobs(context) {
-  await context.queue.work('mail', (mail) => context.mail.send(mail));
-  if (context.push) await context.queue.work('push', (delivery) => deliverPush(context, delivery));
+export function startJobs(context) {
+  context.queue.work('mail', (mail) => context.mail.send(mail));
+  if (context.push) context.queue.work('push', (delivery) => deliverPush(context, delivery));
 
   const stopper = new AbortController();
   const loops = SWEEPS.map((sweep) => repeat(context, sweep, stopper.signal));
