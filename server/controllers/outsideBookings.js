@@ -46,6 +46,9 @@ function merged(record, stored, { BALANCE_DUE_DAYS }) {
   booking.user_id = stored?.user_id ?? idFor('users', record.id);
   if (isFromApp(record)) for (const name of KEPT_FROM_APP) booking[name] ??= stored[name];
   if (stored?.contacts_erased) for (const name of CONTACTS) booking[name] = null;
+  for (const name of Object.values(FLIGHTS)) {
+    if (record[name] === undefined) booking[name] = stored?.[name] ?? null;
+  }
   if (stored?.cancelled) booking.cancelled = true;
   booking.language ??= 'nb';
   booking.deposit_amount ??= 0;

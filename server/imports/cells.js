@@ -55,13 +55,19 @@ const DATE_FORMS = [
   [/^[a-z]+\W+\d\d?\W+\d{4}$/i, ['MMM D YYYY']],
 ];
 
+// moment would take a month that it doesn't know for January.
+function isWhole(date) {
+  const { unusedTokens, unusedInput } = date.parsingFlags();
+  return date.isValid() && unusedTokens.length === 0 && !/\d/.test(unusedInput.join(''));
+}
+
 const readDate = memoize((text) => {
   const day = text.replace(/[T ]0?0[:.]00([:.]00(\.0+)?)?$/, '');
   const [, formats = []] = DATE_FORMS.find(([shape]) => shape.test(day)) ?? [];
   const dates = uniq(
     formats
       .flatMap((format) => LANGUAGES.map((language) => moment.utc(day, format, language)))
-      .filter((date) => date.isValid() && !/\d/.test(date.parsingFlags().unusedInput))
+      .filter(isWhole)
       .map((date) => date.format('YYYY-MM-DD')),
   );
   if (dates.length > 1) {

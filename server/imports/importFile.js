@@ -1,22 +1,34 @@
+import { compact, difference, intersection, partition } from 'es-toolkit';
+
 import { readCell, textOf } from './cells.js';
 import { BATCH_SIZE, importBatches } from './importRows.js';
 import { createProblemList, quoted, Unreadable } from './problems.js';
 import { columnNameOf, openSheet } from './sheets.js';
 
-/** A column that we don't know is refused, since it may be a misspelt one that we do. */
-function checkHeader(row, names, columns, ignored) {
+const stemsOf = (name) => name.split('_').map((word) => word.slice(0, 3));
+
+/** Answers the headings to pass over. One that may be a misspelt column of ours is refused. */
+function checkHeader(row, names, columns, ignore) {
   const problems = createProblemList();
-  names.forEach((name, at) => {
-    if (!name || ignored.includes(name)) return;
-    if (names.indexOf(name) < at) problems.add(row, name, 'the header has this column twice');
-    if (!Object.hasOwn(columns, name)) {
-      problems.add(row, name, `there is no such column. Rename it, or add --ignore ${name}`);
-    }
+  const [known, foreign] = partition(compact(names), (name) => Object.hasOwn(columns, name));
+  const absent = difference(Object.keys(columns), known);
+  known.forEach((name, at) => {
+    if (known.indexOf(name) < at) problems.add(row, name, 'the header has this column twice');
   });
-  for (const [name, { optional }] of Object.entries(columns)) {
-    if (!optional && !names.includes(name)) problems.add(row, name, 'the header lacks this column');
+  for (const name of difference(foreign, ignore)) {
+    const alike = absent.filter((ours) => intersection(stemsOf(ours), stemsOf(name)).length > 0);
+    if (alike.length === 0) continue;
+    problems.add(
+      row,
+      name,
+      `rename it if it is ${alike.join(' or ')}, or else add --ignore ${name}`,
+    );
+  }
+  for (const name of absent) {
+    if (!columns[name].optional) problems.add(row, name, 'the header lacks this column');
   }
   problems.refuseIfAny();
+  return foreign;
 }
 
 function valuesOf(cells, names, columns, ignored) {
@@ -34,13 +46,14 @@ function valuesOf(cells, names, columns, ignored) {
   return values;
 }
 
-async function* batchesOf({ rows, headerRow }, columns, ignored) {
-  let [row, names, batch] = [0, [], []];
+async function* batchesOf({ rows, headerRow }, columns, { ignore = [], onIgnored }) {
+  let [row, names, ignored, batch] = [0, [], [], []];
   for await (const cells of rows) {
     row += 1;
     if (row === headerRow) {
       names = cells.map(columnNameOf);
-      checkHeader(row, names, columns, ignored);
+      ignored = checkHeader(row, names, columns, ignore.map(columnNameOf));
+      if (ignored.length > 0) onIgnored?.(ignored);
     } else if (row > headerRow && cells.some(textOf)) {
       batch.push({ row, values: valuesOf(cells, names, columns, ignored) });
     }
@@ -52,9 +65,8 @@ async function* batchesOf({ rows, headerRow }, columns, ignored) {
   if (batch.length > 0) yield batch;
 }
 
-/** Imports the bytes of a CSV file, or of a workbook's `sheet`, less the columns in `ignore`. */
-export async function importFile(context, kind, bytes, { sheet, ignore = [], ...options } = {}) {
-  const table = await openSheet(bytes, kind.columns, sheet);
-  const batches = batchesOf(table, kind.columns, ignore.map(columnNameOf));
-  return importBatches(context, kind, batches, options);
+/** Imports a CSV file or a workbook. `options` are the command's, and its two callbacks. */
+export async function importFile(context, kind, bytes, options = {}) {
+  const sheet = await openSheet(bytes, kind.columns, options.sheet);
+  return importBatches(context, kind, batchesOf(sheet, kind.columns, options), options);
 }

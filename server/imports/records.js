@@ -81,7 +81,7 @@ export function createRecordReader(db, kind, problems) {
     const record = {};
     for (const [name, column] of columns) {
       const stored = storedNameOf(name, column);
-      if (column.references) record[stored] = related[name]?.id ?? null;
+      if (column.references) record[stored] = related[name]?.id ?? parsed[name];
       else if (column.translates) {
         const [nb, en] = [parsed[`${stored}_nb`], parsed[`${stored}_en`]];
         record[stored] = (nb ?? en) && { nb: nb ?? en, en: en ?? nb };

@@ -21,6 +21,8 @@ const SETTINGS = [
 const onProgress = (rows) =>
   process.stderr.write(`Rows read: ${rows}${process.stderr.isTTY ? '\r' : '\n'}`);
 
+const onIgnored = (names) => console.error(`Columns passed over: ${names.join(', ')}`);
+
 async function run(kindName, path, { withdraw, ...options }) {
   const kind = (withdraw ? withdrawals : kinds)[kindName];
   if (!kind) program.error(`Only these can be withdrawn: ${Object.keys(withdrawals).join(', ')}.`);
@@ -34,7 +36,11 @@ async function run(kindName, path, { withdraw, ...options }) {
     push: Boolean(settings.PUSH_URL),
   });
   try {
-    const { rows, changed } = await importFile(context, kind, bytes, { ...options, onProgress });
+    const { rows, changed } = await importFile(context, kind, bytes, {
+      ...options,
+      onProgress,
+      onIgnored,
+    });
     const outcome = `Rows read: ${rows}. ${withdraw ? 'Withdrawn' : 'New or changed'}: ${changed}.`;
     console.log(options.dryRun ? `${outcome} This was a dry run, so nothing was stored.` : outcome);
   } finally {
@@ -52,7 +58,7 @@ await program
   .option('--dry-run', 'check every row, and store nothing')
   .option('--withdraw', 'delete what the rows name')
   .option('--sheet <name>', "the workbook's sheet to read")
-  .option('--ignore <columns...>', 'columns of your own to pass over')
+  .option('--ignore <columns...>', 'columns of your own whose names are like ours')
   .action(run)
   .parseAsync()
   .catch((error) => {
