@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { radii, spacing, variants } from '../theme';
@@ -19,15 +19,21 @@ function Chip({ label, icon, selected, ...props }) {
   );
 }
 
+function reveal(strip, layout) {
+  if (layout) strip?.scrollTo({ x: layout.x - 2 * layout.height, animated: false });
+}
+
 /** One choice among `options` (`{ value, label, icon }`), in a row that scrolls to the screen's edges. */
 export function Chips({ label, options, value, onChange }) {
   const strip = useRef(null);
-  const [first] = useState(value);
+  const layouts = useRef(new Map());
 
-  // What is chosen from the start may lie beyond the edge.
-  function reveal({ nativeEvent: { layout } }) {
-    if (value === first)
-      strip.current?.scrollTo({ x: layout.x - 2 * layout.height, animated: false });
+  // What is chosen may lie beyond the edge.
+  useEffect(() => reveal(strip.current, layouts.current.get(value)), [value]);
+
+  function measure(option, layout) {
+    layouts.current.set(option.value, layout);
+    if (option.value === value) reveal(strip.current, layout);
   }
 
   function choose(option) {
@@ -51,7 +57,7 @@ export function Chips({ label, options, value, onChange }) {
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
-          onLayout={option.value === first ? reveal : undefined}
+          onLayout={({ nativeEvent }) => measure(option, nativeEvent.layout)}
           onPress={() => choose(option)}
         />
       ))}
