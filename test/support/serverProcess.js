@@ -9,7 +9,13 @@ import { TEST_SETTINGS } from './server.js';
  */
 export async function startServerProcess(databaseUrl, settings) {
   const child = fork(new URL('serverEntry.js', import.meta.url), {
-    env: { ...process.env, ...TEST_SETTINGS, DATABASE_URL: databaseUrl, ...settings },
+    env: {
+      ...process.env,
+      CARD_GATEWAY_URL: undefined,
+      ...TEST_SETTINGS,
+      DATABASE_URL: databaseUrl,
+      ...settings,
+    },
     execArgv: [],
   });
   const exited = once(child, 'exit');
