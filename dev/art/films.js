@@ -9,10 +9,10 @@ import { series } from './svg.js';
 
 const [SECONDS, FRAME_RATE] = [7, 24];
 const TAKES = {
-  beach: ['tropical', 1],
-  pool: ['mediterranean', 0],
-  ship: ['mediterranean', 1],
-  city: ['mediterranean', 0],
+  beach: ['tropical', 4],
+  pool: ['mediterranean', 11],
+  ship: ['mediterranean', 3],
+  city: ['continental', 3],
   mountains: ['alpine', 1],
 };
 const ENCODING = `-loglevel error -y -f image2pipe -framerate ${FRAME_RATE} -i -

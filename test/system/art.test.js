@@ -6,7 +6,6 @@ import { filmUrl, goodsUrl, mediaBytes, posterUrl } from '@solferd/dev/art/index
 import { drawPoster, SCENES } from '@solferd/dev/art/poster.js';
 import { REGIONS } from '@solferd/dev/art/regions.js';
 
-// An empty picture of the same size takes about a third of this.
 async function assertDrawn(url, leastBytes) {
   assert.ok((await mediaBytes(url)).length > leastBytes, `${url} is nearly empty`);
 }

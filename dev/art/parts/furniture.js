@@ -2,7 +2,8 @@ import { CREAM, fade, LAMP, mix, NAVY, WHITE, WOOD } from '../colour.js';
 import { band, LEFT, RIGHT } from '../stage.js';
 import { at, box, downward, fill, outward, oval, series, sliver, stroke, turned } from '../svg.js';
 
-export function parasol({ lit, shade, shadow, around, accent }, colour = accent) {
+export function parasol({ lit, shade, shadow, around, accent, light }, colour = accent) {
+  if (light.sunSize === 0) return false;
   const ribs = [-84, -68, -42, -14, 14, 42, 68, 84];
   const hem = (x) => -116 - (x / 84) ** 2 * 7;
   const gore = (from, to) =>
@@ -30,7 +31,7 @@ const lounger = ({ lit, shade, shadow }, colour) => [
 ];
 
 export const sunbeds = (stage, colour = stage.accent) => [
-  stage.light.sunSize > 0 && parasol(stage, colour),
+  parasol(stage, colour),
   at(-62, 12, 0.95, lounger(stage, colour)),
   at(58, 22, 1, lounger(stage, colour)),
 ];

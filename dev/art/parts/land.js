@@ -30,10 +30,7 @@ export function dune({ lit, shade, region }) {
   const sand = mix(region.sand, '#f0a04b', 0.3);
   return [
     fill(downward(lit(sand), lit(region.sand)), 'M-330 0C-190-14-100-92 0-100C90-84 170-20 330 0z'),
-    fill(
-      mix(shade(sand), lit('#d9793f'), 0.45),
-      'M0-100C90-84 170-20 330 0H-20C90-26-50-56 0-100z',
-    ),
+    fill(mix(shade(sand), lit('#e58a48'), 0.7), 'M0-100C90-84 170-20 330 0H-20C90-26-50-56 0-100z'),
   ];
 }
 

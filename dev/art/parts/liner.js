@@ -63,7 +63,12 @@ export function liner(stage, taper) {
       ),
     ),
     [430, 550].map(funnel),
-    stroke(lit(WHITE), 3.5, shape([250, 160], [262, 212]), shape([244, 190], [274, 190])),
+    stroke(
+      lit(WHITE),
+      3.5,
+      shape([250, 160], [262, 212]),
+      shape([244, 184], [256, 184], [280, 160]),
+    ),
     stroke(lit(WHITE), 0.8, shape(...series(12, bunting), [450, 216])),
     [ORANGE, CREAM].map((colour, i) =>
       fill(

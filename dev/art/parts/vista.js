@@ -2,7 +2,7 @@ import { band, LEFT, RIGHT } from '../stage.js';
 import { at, fill, series } from '../svg.js';
 import { sailboat } from './boats.js';
 import { cottage, street } from './houses.js';
-import { headland } from './land.js';
+import { dune, headland } from './land.js';
 import { landmark, lighthouse } from './landmarks.js';
 import { range } from './ranges.js';
 import { birds, sky } from './sky.js';
@@ -17,13 +17,21 @@ export const cape = (stage) => [
   series(5, (t) => at(stage.around(170 + t * 260, 14), stage.around(-86, 4), 0.46, cottage(stage))),
 ];
 
+const sandSpit = (stage) => [
+  at(440, 0, 1.5, dune(stage)),
+  at(150, 0, 0.85, dune(stage)),
+  at(340, 4, 0.6, dune(stage)),
+  at(-30, -2, 0.8, lighthouse(stage)),
+];
+
 function bay(stage, horizon, bottom) {
-  const { around, far, plane, chance } = stage;
+  const { around, far, plane, chance, region } = stage;
+  const promontory = region.dunes && chance(0.6) ? sandSpit : cape;
   return [
     sky(stage, horizon),
     plane(0.1, range(stage, horizon + 1, [70, 0, 0, 110, 195, 160])),
     sea(stage, horizon, bottom),
-    chance(0.6) && plane(0.2, at(around(680, 50), horizon + 22, 0.8, cape(far(0.14)))),
+    chance(0.75) && plane(0.2, at(around(680, 50), horizon + 22, 0.8, promontory(far(0.12)))),
     sailboat(far(0.2), around(200, 50), horizon + 16, 0.3),
     sailboat(stage, around(450, 60), horizon + 48, 0.66),
     birds(stage, around(480, 80), horizon * 0.42),

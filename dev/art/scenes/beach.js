@@ -2,7 +2,7 @@ import { CREAM, fade, mix, WOOD } from '../colour.js';
 import { fishingBoat } from '../parts/boats.js';
 import { deckchair, parasol, sunbeds } from '../parts/furniture.js';
 import { house } from '../parts/houses.js';
-import { boulders, dune } from '../parts/land.js';
+import { boulders } from '../parts/land.js';
 import { dinghy, floater, parasolTop, towel, treetop } from '../parts/overhead.js';
 import { couple } from '../parts/people.js';
 import { hedge, rosette } from '../parts/plants.js';
@@ -16,7 +16,7 @@ import { band, LEFT, RIGHT } from '../stage.js';
 import { at, box, fill, oval, series, sideways, sliver, turned } from '../svg.js';
 
 function cove(stage) {
-  const { around, plane, region, far, pick } = stage;
+  const { around, plane, region, pick } = stage;
   const reach = around(0, 40);
   const edge = (t, out) => [
     RIGHT - 1900 * t + 2500 * t * t - 1900 * t ** 3 + reach * t - out * (0.3 + t),
@@ -28,9 +28,7 @@ function cove(stage) {
       0.4,
       shore(stage, edge, `V800H${RIGHT + 40}z`),
       sandMarks(stage, [600, RIGHT], 500),
-      region.dunes
-        ? [at(1130, 410, 0.9, dune(far(0.1))), at(1040, 440, 0.7, dune(stage))]
-        : hedge(stage, [940, 1130], 400, 0.6),
+      hedge(stage, [940, 1130], 400, 0.6),
       at(around(130, 50), 450, 0.8, boulders(stage)),
       at(810, 424, 0.45, sunbeds(stage, pick(region.accents))),
       at(around(670, 15), 530, 0.9, sunbeds(stage)),
@@ -45,13 +43,13 @@ function cove(stage) {
 }
 
 function deckchairs(stage) {
-  const { around, pick, region, light, accent } = stage;
+  const { around, pick, region, accent } = stage;
   const edge = (t, out) => [LEFT + t * (RIGHT - LEFT), 470 + 50 * t - out * 0.42];
   return [
     vista(stage, 320, 520),
     shore(stage, edge, `V720H${LEFT}z`),
     sandMarks(stage, [0, RIGHT], 570),
-    light.sunSize > 0 && at(around(760, 15), 570, 2.2, parasol(stage)),
+    at(around(760, 15), 570, 2.2, parasol(stage)),
     at(640, 596, 1.25, deckchair(stage, accent)),
     at(800, 606, 1.25, deckchair(stage, pick(region.accents))),
     at(around(300, 60), 524, 0.7, couple(stage)),

@@ -66,8 +66,13 @@ function infinity(stage) {
     [650, 820, 990].map((x) => at(x, 450, 0.56, sunbeds(stage))),
     at(around(480, 60), 550, 1, swimRing(stage)),
     at(200, 626, 1, ladder(stage)),
-    chance(0.6) ? framingTree(stage, 30, 700, 1.36, 60) : at(-30, -10, [-1.2, 1.2], climber(stage)),
-    at(50, 740, 1.1, rosette(stage)),
+    stage.plane(
+      1,
+      chance(0.6)
+        ? framingTree(stage, 30, 700, 1.36, 60)
+        : at(-30, -10, [-1.2, 1.2], climber(stage)),
+      at(50, 740, 1.1, rosette(stage)),
+    ),
   ];
 }
 
