@@ -18,6 +18,17 @@ function useAfterPause(text) {
   return text && settled;
 }
 
+/** Answers a function that asks for the next page, which waits for any fetch that is under way. */
+function useNextPage({ currentData, isFetching, isError, fetchNextPage }) {
+  const [wanted, setWanted] = useState(null);
+  const cursor = currentData?.pages.at(-1).next_cursor;
+  const due = Boolean(cursor) && cursor === wanted && !isFetching && !isError;
+  useEffect(() => {
+    if (due) fetchNextPage();
+  }, [due, fetchNextPage]);
+  return () => setWanted(cursor);
+}
+
 /** The `products` found so far. While a new wish loads, the last one's stay, marked `outdated`. */
 export function useSearch({ text, topic, ...filters }) {
   const q = useAfterPause(text.trim());
@@ -28,5 +39,5 @@ export function useSearch({ text, topic, ...filters }) {
   const found = shown?.pages.flatMap((page) => page.items) ?? [];
   // A product whose price rises between two pages is on both.
   const products = [...new Map(found.map((product) => [product.id, product])).values()];
-  return { query, products, outdated: !query.currentData };
+  return { query, products, outdated: !query.currentData, loadMore: useNextPage(query) };
 }

@@ -1,3 +1,4 @@
+import { filmUrl } from '@solferd/dev/art/index.js';
 import { idFor } from '@solferd/server/models/ids.js';
 
 import { importProduct } from '../../support/catalogue.js';
@@ -85,6 +86,7 @@ export const scenes = {
       ref: 'sold-out',
       name_nb: 'Casa del Faro',
       facts_en: 'Near the beach',
+      media_urls: [filmUrl('beach')],
       departures: [{ places: 0 }],
     });
     await app.open(`/product/${id}`);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
-import { colors, navyFade, radii, sizes, spacing, typography } from '../../theme';
+import { colors, navyFade, radii, sizes, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Column, Row } from '../Layout';
 import { NavyPanel } from '../NavyPanel';
@@ -32,11 +32,7 @@ export function FeaturedPlaces({ places = [], loading, onChoose }) {
           onChange={setIndex}
           style={[styles.slides, { height }]}
           arrowsStyle={styles.arrows}>
-          <LinearGradient
-            colors={navyFade}
-            locations={[0.5, 0.84, 1]}
-            style={[StyleSheet.absoluteFill, styles.fade]}
-          />
+          <LinearGradient colors={navyFade} locations={[0, 0.58, 1]} style={styles.fade} />
         </Slides>
       )}
       <View style={styles.brand}>
@@ -61,7 +57,14 @@ export function FeaturedPlaces({ places = [], loading, onChoose }) {
 
 const styles = StyleSheet.create({
   slides: { position: 'absolute', top: 0, right: 0, left: 0 },
-  fade: { pointerEvents: 'none' },
+  fade: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: 2 * CAPTION_OVERLAP,
+    pointerEvents: 'none',
+  },
   arrows: { top: spacing.lg, right: spacing.lg },
   brand: {
     position: 'absolute',
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
   },
   caption: { pointerEvents: 'box-none' },
   invitation: { minHeight: sizes.touch },
-  tagline: { flexGrow: 1, flexBasis: typography.small.fontSize * 10 },
+  tagline: { flexGrow: 1, flexBasis: 130 },
 });

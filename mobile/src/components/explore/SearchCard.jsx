@@ -23,7 +23,7 @@ export function SearchCard({ wish, onChange, onFocus }) {
           enterKeyHint="search"
           autoComplete="off"
           autoCorrect={false}
-          onChange={(text) => onChange({ text })}
+          onChange={(text) => onChange({ text, topic: undefined })}
           onFocus={onFocus}
           style={[styles.input, wish.text !== '' && styles.clearable]}
         />

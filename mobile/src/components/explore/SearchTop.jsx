@@ -1,27 +1,46 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { IconButton } from '../Button';
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import { NavyPanel } from '../NavyPanel';
+import { Text } from '../Text';
+import { SortSheet } from './WishSheets';
 
 /** The top of Explore during a search: low, so that results show above the keyboard. */
-export function SearchTop({ onBack, children }) {
+export function SearchTop({ wish, onChange, onBack }) {
   const { t } = useWords();
+  const [sorting, setSorting] = useState(false);
   useHardwareBack(onBack);
+
   return (
     <NavyPanel style={styles.panel}>
-      <Row spread wrap>
+      <Row>
         <IconButton
           icon="arrow-left"
           variant="glass"
           label={t('explore.leaveSearch')}
           onPress={onBack}
         />
-        {children}
+        <Column grow gap="none">
+          <Text variant="heading" color="onNavy" role="heading" aria-level={1}>
+            {wish.topic?.name ?? t('explore.search')}
+          </Text>
+          <Text variant="small" color="mutedOnNavy">
+            {t('explore.sortedBy', { order: t(`explore.sorts.${wish.sort}`) })}
+          </Text>
+        </Column>
+        <IconButton
+          icon="swap-vertical"
+          variant="glass"
+          label={t('explore.sort')}
+          onPress={() => setSorting(true)}
+        />
       </Row>
+      {sorting && <SortSheet wish={wish} onChange={onChange} onClose={() => setSorting(false)} />}
     </NavyPanel>
   );
 }

@@ -4,14 +4,13 @@ import { FlatList, Keyboard } from 'react-native';
 
 import { catalogueRequests } from '../../api/catalogue';
 import { ResumeBooking } from '../../components/booking/ResumeBooking';
-import { Button } from '../../components/Button';
 import { FeaturedPlaces } from '../../components/explore/FeaturedPlaces';
 import { ResultCard } from '../../components/explore/ResultCard';
 import { ResultsEnd } from '../../components/explore/ResultsEnd';
-import { SortButton, TypeChips } from '../../components/explore/ResultTools';
 import { SearchCard } from '../../components/explore/SearchCard';
 import { SearchTop } from '../../components/explore/SearchTop';
 import { ShortlistShelf, ThemeShelf } from '../../components/explore/Shelves';
+import { TypeChips } from '../../components/explore/TypeChips';
 import { Overlap } from '../../components/NavyPanel';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -25,8 +24,8 @@ export default function ExploreScreen() {
   // Until the visitor asks for something, the screen is for dreaming.
   const [asked, setAsked] = useState(null);
   const wish = asked ?? ANY_HOLIDAY;
-  const { travellers, from, to, topic } = wish;
-  const { query, products, outdated } = useSearch(wish);
+  const { travellers, from, to } = wish;
+  const { query, products, outdated, loadMore } = useSearch(wish);
   const inspiration = useRemote(catalogueRequests.inspiration());
 
   function ask(next) {
@@ -37,10 +36,6 @@ export default function ExploreScreen() {
   function startOver() {
     Keyboard.dismiss();
     ask(null);
-  }
-
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
   const change = (changes) => ask({ ...wish, ...changes });
@@ -54,9 +49,7 @@ export default function ExploreScreen() {
   const top = (
     <>
       {asked ? (
-        <SearchTop onBack={startOver}>
-          <SortButton wish={wish} onChange={change} />
-        </SearchTop>
+        <SearchTop wish={wish} onChange={change} onBack={startOver} />
       ) : (
         <FeaturedPlaces
           places={inspiration.data?.places}
@@ -73,20 +66,6 @@ export default function ExploreScreen() {
             <ThemeShelf themes={inspiration.data?.themes} onChoose={browse('theme')} />
             <Section title={t('explore.recommended')} />
           </>
-        )}
-        {topic && (
-          <Section
-            title={topic.name}
-            action={
-              <Button
-                compact
-                variant="quiet"
-                icon="close"
-                label={t('explore.dropTopic')}
-                onPress={() => change({ topic: undefined })}
-              />
-            }
-          />
         )}
         <TypeChips wish={wish} onChange={change} />
       </Overlap>
@@ -106,6 +85,7 @@ export default function ExploreScreen() {
         initialNumToRender={4}
         windowSize={7}
         onEndReached={loadMore}
+        onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
       />

@@ -47,7 +47,7 @@ function BookBar({ product, choice: { selected, wish } }) {
       label={t('product.book')}
       disabled={!selected}
       onPress={() =>
-        startBooking(product, { departureId: selected.id, partySize: wish.travellers })
+        startBooking(product, { departureId: selected?.id, partySize: wish.travellers })
       }
     />
   );
