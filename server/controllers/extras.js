@@ -1,13 +1,14 @@
-// What becomes of extras when the operator cancels a booking or changes its flights. A payment
-// that is pending meanwhile finds its hold gone, and is refunded if it goes through.
+// What becomes of extras when the operator cancels a booking, or changes its dates or flights. A
+// payment that is pending meanwhile finds its hold gone, and is refunded if it goes through.
+import { seatsIn } from '@solferd/rules/cabin.js';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
 
 import { lockBooking, touchBookings } from '../models/bookings.js';
-import { findOutingsOf } from '../models/excursions.js';
+import { findOutingsOf, findOutingsOutsideTrips } from '../models/excursions.js';
 import { lockLegsById, lockLegsOf } from '../models/extras.js';
 import { findPayment } from '../models/payments.js';
 import { recordSale } from '../models/sales.js';
-import { freeSeatsOnLegs } from '../models/seats.js';
+import { findSeatedLegs, freeSeatsOnLegs } from '../models/seats.js';
 import { takeOrdersOffLegs } from '../models/taxFree.js';
 import { concludeOuting, releaseOuting } from './excursions.js';
 import { refundUnfulfilled } from './payments/refunds.js';
@@ -16,52 +17,79 @@ import { concludeOrder } from './taxFree.js';
 const refund = async (tx, paymentId, reason) =>
   refundUnfulfilled(tx, await findPayment(tx.db, paymentId), reason);
 
-async function undoSeats(tx, leg, freed, reason) {
-  const payment_ids = uniq(freed.flatMap((seat) => seat.paid_by));
-  const seats = freed.map(({ code, traveller }) => ({ code, traveller }));
-  await recordSale(tx.db, {
-    kind: 'seat_cancelled',
-    bookingId: leg.booking_id,
-    data: { payment_id: payment_ids[0], payment_ids, flight: leg.flight_ref, seats },
-    at: tx.clock.now(),
-  });
-  for (const id of payment_ids) await refund(tx, id, reason);
+/** Takes rows off the legs with `take`, and answers `[leg, rows]` for each leg not yet flown. */
+async function unload({ db }, legs, take) {
+  const legsById = keyBy(legs, (leg) => leg.id);
+  const taken = groupBy(await take(db, Object.keys(legsById)), (row) => row.leg_id);
+  const loads = Object.entries(taken).map(([id, rows]) => [legsById[id], rows]);
+  await touchBookings(
+    db,
+    loads.map(([leg]) => leg.booking_id),
+  );
+  return loads.filter(([leg]) => !leg.flown);
 }
 
-async function clearLegs(tx, legs, reason) {
-  const legsById = keyBy(legs, (leg) => leg.id);
-  const seats = await freeSeatsOnLegs(tx.db, Object.keys(legsById));
-  const orders = await takeOrdersOffLegs(tx.db, Object.keys(legsById));
-  const unused = (extras) => extras.filter(({ leg_id }) => !legsById[leg_id].flown);
+async function undoSeats(tx, legs, reason) {
+  for (const [leg, freed] of await unload(tx, legs, freeSeatsOnLegs)) {
+    const payment_ids = uniq(freed.flatMap((seat) => seat.paid_by));
+    const seats = freed.map(({ code, traveller }) => ({ code, traveller }));
+    await recordSale(tx.db, {
+      kind: 'seat_cancelled',
+      bookingId: leg.booking_id,
+      data: { payment_id: payment_ids[0], payment_ids, flight: leg.flight_ref, seats },
+      at: tx.clock.now(),
+    });
+    for (const id of payment_ids) await refund(tx, id, reason);
+  }
+}
 
-  for (const [id, freed] of Object.entries(groupBy(unused(seats), (seat) => seat.leg_id))) {
-    await undoSeats(tx, legsById[id], freed, reason);
+async function undoOrders(tx, legs, reason) {
+  for (const [{ flight_ref }, orders] of await unload(tx, legs, takeOrdersOffLegs)) {
+    for (const order of orders.filter(({ status }) => status === 'placed')) {
+      await concludeOrder(tx, { ...order, flight_ref }, 'cancelled');
+      await refund(tx, order.id, reason);
+    }
   }
-  for (const order of unused(orders).filter(({ status }) => status === 'placed')) {
-    const { flight_ref } = legsById[order.leg_id];
-    await concludeOrder(tx, { ...order, flight_ref }, 'cancelled');
-    await refund(tx, order.id, reason);
+}
+
+async function undoOutings(tx, outings, reason) {
+  for (const outing of outings) {
+    if (outing.status === 'pending') await releaseOuting(tx, outing.id);
+    if (outing.status !== 'confirmed' || outing.starts_at <= tx.clock.now()) continue;
+    await concludeOuting(tx, outing, 'cancelled');
+    await refund(tx, outing.id, reason);
+    await touchBookings(tx.db, [outing.booking_id]);
   }
-  const bookingIds = [...seats, ...orders].map(({ leg_id }) => legsById[leg_id].booking_id);
-  await touchBookings(tx.db, uniq(bookingIds));
+}
+
+export async function cancelExtrasOf(tx, bookingId) {
+  await lockBooking(tx.db, bookingId);
+  const legs = await lockLegsOf(tx.db, bookingId, tx.clock.now());
+  await undoSeats(tx, legs, 'trip_cancelled');
+  await undoOrders(tx, legs, 'trip_cancelled');
+  await undoOutings(tx, await findOutingsOf(tx.db, bookingId), 'trip_cancelled');
 }
 
 /** Call it before the legs move to other flights or are deleted. */
 export async function cancelExtrasOnLegs(tx, legIds) {
-  if (legIds.length === 0) return;
-  await clearLegs(tx, await lockLegsById(tx.db, legIds, tx.clock.now()), 'flight_changed');
+  const legs = await lockLegsById(tx.db, legIds, tx.clock.now());
+  await undoSeats(tx, legs, 'flight_changed');
+  await undoOrders(tx, legs, 'flight_changed');
 }
 
-export async function cancelExtrasOf(tx, bookingId) {
-  const now = tx.clock.now();
-  await lockBooking(tx.db, bookingId);
-  await clearLegs(tx, await lockLegsOf(tx.db, bookingId, now), 'trip_cancelled');
+/** Call it once these bookings, still locked, have their new dates and destinations. */
+export const cancelOutingsOutsideTrips = async (tx, bookingIds) =>
+  undoOutings(tx, await findOutingsOutsideTrips(tx.db, bookingIds), 'trip_changed');
 
-  for (const outing of await findOutingsOf(tx.db, bookingId)) {
-    if (outing.status === 'pending') await releaseOuting(tx, outing.id);
-    if (outing.status !== 'confirmed' || outing.starts_at <= now) continue;
-    await concludeOuting(tx, outing, 'cancelled');
-    await refund(tx, outing.id, 'trip_cancelled');
-    await touchBookings(tx.db, [bookingId]);
-  }
+/** After a change of aircraft, a party that has lost a seat or its legroom is refunded, to choose anew. */
+export async function cancelLostSeats(tx, flightIds) {
+  const losers = (await findSeatedLegs(tx.db, flightIds)).filter(({ layout, seats }) => {
+    const cabin = layout ? seatsIn(layout) : [];
+    const remains = (own) =>
+      cabin.some((seat) => seat.code === own.code && [seat.class, 'standard'].includes(own.class));
+    return !seats.every(remains);
+  });
+  if (losers.length === 0) return;
+  const legIds = losers.map(({ id }) => id);
+  await undoSeats(tx, await lockLegsById(tx.db, legIds, tx.clock.now()), 'aircraft_changed');
 }

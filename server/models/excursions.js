@@ -2,6 +2,9 @@
 import sql from 'sql-template-tag';
 
 import { asArray, inLanguage } from './fragments.js';
+import { asRowsOf } from './rows.js';
+
+const DATE_COLUMNS = sql`id, excursion_id, date, time, meeting_place, capacity`;
 
 const startsAt = sql`((x.date + x.time::time) at time zone d.time_zone)`;
 
@@ -69,15 +72,35 @@ export const findOuting = (db, bookingId, id) =>
 
 export const findOutingsOf = (db, bookingId) => db.all(outings(sql`o.booking_id = ${bookingId}`));
 
+export const findOutingsOutsideTrips = (db, bookingIds) =>
+  db.all(
+    outings(sql`
+      o.booking_id = any(${bookingIds}) and not exists (
+        select from bookings b where b.id = o.booking_id and b.destination_id = d.id
+          and x.date between b.start_date and b.end_date)`),
+  );
+
+export const findChangedDates = (db, dates) =>
+  db.all(sql`
+    select ${DATE_COLUMNS} from ${asRowsOf('excursion_dates', dates)}
+    except select ${DATE_COLUMNS} from excursion_dates where id = any(${dates.map(({ id }) => id)})`);
+
+/** The outings whose time or meeting place these dates would change, as they would be. */
+export const findOutingsMovedBy = (db, dates, now) =>
+  db.all(sql`
+    select distinct o.booking_id, e.name, given.date, given.time, given.meeting_place,
+      o.status = 'confirmed' and ${startsAt} > ${now} as coming
+    from ${BOOKED} join ${asRowsOf('excursion_dates', dates)} given on given.id = x.id
+    where (given.time, given.meeting_place) <> (x.time, x.meeting_place)`);
+
 export const setOutingStatus = (db, id, status) =>
   db.run(sql`update excursion_bookings set status = ${status} where id = ${id}`);
 
 export const deletePendingOuting = (db, id) =>
   db.one(sql`delete from excursion_bookings where id = ${id} and status = 'pending' returning *`);
 
-/** The bookings that show any of these excursions, or any of these dates. */
-export async function findBookingsWithOutings(db, ids) {
+export async function findBookingsWithOutings(db, excursionIds) {
   const found = await db.all(sql`
-    select distinct o.booking_id from ${BOOKED} where e.id = any(${ids}) or x.id = any(${ids})`);
+    select distinct booking_id from excursion_bookings where excursion_id = any(${excursionIds})`);
   return found.map((row) => row.booking_id);
 }

@@ -28,6 +28,13 @@ export const findOwnedSeats = (db, legId) =>
 export const findHeldSeats = (db, legId) =>
   db.all(sql`select held_by, held_for from seats where leg_id = ${legId} and held_by is not null`);
 
+export const findSeatedLegs = (db, flightIds) =>
+  db.all(sql`
+    select s.leg_id as id, ${asObject(layoutOfFlight)} as layout,
+      json_agg(json_build_object('code', s.code, 'class', s.class)) as seats
+    from seats s join flights f on f.id = s.flight_id
+    where s.flight_id = any(${flightIds}) and s.leg_id is not null group by s.leg_id, f.id`);
+
 // Buyers who take their seats in the same order can't deadlock.
 const inOrder = (seats) => asRowsOf('seats', sortBy(seats, ['flight_id', 'code']));
 

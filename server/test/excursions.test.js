@@ -130,3 +130,15 @@ test('a changed excursion or date reaches the trips that booked it', async () =>
   assert.deepEqual([renamed.name, moved.time], ['Evening sail', '18:00']);
   assert.equal(await placesLeft(traveller, excursion), 18);
 });
+
+test('a new meeting place is announced, and a new capacity is not', async (t) => {
+  const { traveller, excursion } = await booked();
+  const queued = t.mock.method(server.context.queue, 'add');
+  for (const change of [{ capacity: 30 }, { meeting_place_en: 'Pier 5' }]) {
+    await server.import('excursion-dates', [{ ...excursion.dates[0], ...change }]);
+  }
+
+  const [push, ...others] = queued.mock.calls.flatMap((call) => call.arguments[2]);
+  assert.deepEqual([push.booking_id, others], [traveller.booking.id, []]);
+  assert.match(push.alert.texts.en.body, /at 17:30\. Place: Pier 5$/);
+});

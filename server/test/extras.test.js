@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 
-import { DAY, msOf } from '@solferd/rules/dates.js';
+import { addDays, DAY, msOf } from '@solferd/rules/dates.js';
 import {
   GOODS,
   goodsPurchase,
@@ -11,10 +11,11 @@ import {
   STANDARD_SEAT,
 } from '@solferd/test/support/extras.js';
 import { startTestServer } from '@solferd/test/support/server.js';
-import sql from 'sql-template-tag';
+import { pick } from 'es-toolkit';
 
-import { cancelExtrasOf, cancelExtrasOnLegs } from '../controllers/extras.js';
+import { cancelLostSeats, cancelOutingsOutsideTrips } from '../controllers/extras.js';
 import { transact } from '../database/pool.js';
+import { idFor } from '../models/ids.js';
 import { refundsOf, salesOf, tripOf, waitAtBank } from './support/ledger.js';
 
 let server;
@@ -26,6 +27,9 @@ afterEach(() => server.clock.reset());
 after(() => server.stop());
 
 const toffee = (leg) => goodsPurchase(leg, { 'test-toffee': 1 });
+
+const change = ({ id: _id, ...booking }, changes) =>
+  server.import('bookings', [{ ...booking, ...changes }]);
 
 async function payEach(traveller, purchases) {
   const payments = [];
@@ -52,8 +56,8 @@ test('a booking cancelled mid-trip gets back what it has not yet used, once', as
   const unused = await payEach(traveller, extrasFor(1));
 
   server.clock.set(msOf(trip.booking.departure_at) + 3 * DAY);
-  const cancel = () => transact(server.context, (tx) => cancelExtrasOf(tx, booking.id));
-  await Promise.all([cancel(), cancel()]);
+  await change(booking, { cancelled: true });
+  await change(booking, { cancelled: true });
 
   assert.deepEqual(await refunded(used), []);
   assert.deepEqual(await refunded(unused), [STANDARD_SEAT, 8900, 59_000]);
@@ -81,10 +85,7 @@ test('a leg that leaves its flight frees its seats and refunds all paid for it, 
     await waitAtBank(server, traveller, toffee(out)),
   ];
 
-  await transact(server.context, async (tx) => {
-    await cancelExtrasOnLegs(tx, [out.id]);
-    await tx.db.run(sql`delete from flight_legs where id = ${out.id}`);
-  });
+  await change(traveller.booking, { out_flight: null });
   for (const payment of pending) {
     assert.equal((await payment.answer(true)).reason, 'flight_changed');
   }
@@ -96,4 +97,45 @@ test('a leg that leaves its flight frees its seats and refunds all paid for it, 
     ['placed', 'cancelled'],
   );
   await payEach(other, [seatPurchase(other.trip, ['1A', '12B'], LEGROOM_SEAT + STANDARD_SEAT)]);
+});
+
+test('a trip that is moved is refunded the excursions that fall outside it', async () => {
+  const traveller = await server.traveller({ out_flight: null, home_flight: null, type: 'hotel' });
+  const { booking } = traveller;
+  const { dates, purchase } = await makeExcursion(server, booking, { days: [1, 5] });
+  const paid = await payEach(traveller, [purchase(1, dates[0].date), purchase(2, dates[1].date)]);
+
+  await change(booking, { start_date: addDays(booking.start_date, 2) });
+  await transact(server.context, (tx) => cancelOutingsOutsideTrips(tx, [booking.id]));
+  assert.deepEqual(await refunded(paid), [59_000]);
+});
+
+test('a smaller aircraft refunds the seats that it lacks, or that lose their legroom', async () => {
+  const { booking_number: same_flights_as, out_flight } = await server.makeBooking({
+    seat_layout: 'wide',
+  });
+  const paid = [];
+  let leg;
+  for (const [code, price] of [
+    ['12A', 24_900],
+    ['40J', 24_900],
+    ['9A', 69_900],
+  ]) {
+    const traveller = await server.traveller({ same_flights_as });
+    paid.push(...(await payEach(traveller, [seatPurchase(traveller.trip, [code], price)])));
+    [leg] = traveller.trip.legs;
+  }
+
+  const schedule = pick(leg, [
+    'flight_no',
+    'from_iata',
+    'to_iata',
+    'scheduled_dep',
+    'scheduled_arr',
+    'updated_at',
+  ]);
+  await server.import('flights', [{ ...schedule, ref: out_flight, seat_layout: 'narrow' }]);
+  await transact(server.context, (tx) => cancelLostSeats(tx, [idFor('flights', out_flight)]));
+  assert.deepEqual(await refunded(paid.slice(0, 1)), []);
+  assert.deepEqual(await refunded(paid), [24_900, 69_900]);
 });

@@ -1,7 +1,7 @@
 import { seatCode } from '@solferd/rules/extras.js';
 import { CATEGORIES } from '@solferd/rules/taxFree.js';
 
-import { followExcursions } from '../../controllers/excursions.js';
+import { followExcursions, saveExcursionDates } from '../../controllers/excursions.js';
 import { saveSeatsSoldElsewhere } from '../../controllers/seats.js';
 import * as column from '../columns.js';
 
@@ -43,7 +43,7 @@ export const extrasKinds = {
       ...bilingual('meeting_place', text()),
       capacity: integer(0, 100_000),
     },
-    after: followExcursions,
+    save: saveExcursionDates,
   },
 
   'tax-free': {
