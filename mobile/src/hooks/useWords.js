@@ -15,6 +15,7 @@ export function wordsFor(t, language) {
     t,
     language,
     money: (amount) => formatMoney(amount, language),
+    decimal: (number) => String(number).replace('.', language === 'nb' ? ',' : '.'),
     degrees: (celsius) => `${Math.round(celsius)}°`.replace('-', '−'),
     /** Short facts on one line, leaving out the empty ones. A line breaks between them, not within. */
     facts: (...parts) => parts.filter(Boolean).map(unbroken).join('\u00a0· '),

@@ -21,7 +21,7 @@ export function Airframe({ name, width, children }) {
       <View style={[styles.wing, styles.left]} />
       <View style={[styles.wing, styles.right]} />
       <View style={[styles.hull, { width: outside, borderRadius: outside / 2 }]}>
-        <Column align="center" gap="xxxl" style={[styles.nose, { height: outside * 0.42 }]}>
+        <Column align="center" gap="xxl" style={[styles.nose, { height: outside * 0.36 }]}>
           <Row gap="xs">
             {WINDSCREEN.map(({ turn, drop }) => (
               <View
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  nose: { justifyContent: 'center', paddingTop: spacing.md },
+  nose: { justifyContent: 'center', paddingTop: spacing.xxl },
   pane: { width: 34, height: 20, borderRadius: radii.sm / 2, backgroundColor: colors.navy },
   wing: {
     position: 'absolute',

@@ -31,7 +31,7 @@ export function Cabin({ map: { layout, seats }, sitters, found, pageRef, disable
   const sideways = useRef(null);
   const tops = useRef(new Map());
   const [room, setRoom] = useState(Infinity);
-  const rows = rowNumbers(layout).slice(0, useDeferredValue(Infinity, FRONT_ROWS));
+  const rowsDrawn = useDeferredValue(Infinity, FRONT_ROWS);
   const { letters } = layout;
   const byCode = Object.fromEntries(seats.map((seat) => [seat.code, appearance(seat, sitters)]));
 
@@ -57,13 +57,16 @@ export function Cabin({ map: { layout, seats }, sitters, found, pageRef, disable
       )}
       <ScrollView ref={sideways} horizontal tabIndex={0} contentContainerStyle={styles.fill}>
         <Airframe name={layout.aircraft} width={widthOf(letters)}>
-          {rows.map((row, at) => (
+          {rowNumbers(layout).map((row, at) => (
             <View
               key={row}
+              style={[styles.row, layout.legroom_rows.includes(row) && styles.roomy]}
               onLayout={({ nativeEvent }) => tops.current.set(row, nativeEvent.layout.y)}>
               {layout.exit_rows.includes(row) && <Exits />}
               {at === 0 && <LetterRow layout={layout} />}
-              <CabinRow layout={layout} row={row} seats={byCode} disabled={disabled} act={act} />
+              {at < rowsDrawn && (
+                <CabinRow layout={layout} row={row} seats={byCode} disabled={disabled} act={act} />
+              )}
             </View>
           ))}
         </Airframe>
@@ -75,4 +78,6 @@ export function Cabin({ map: { layout, seats }, sitters, found, pageRef, disable
 const styles = StyleSheet.create({
   bleed: { marginHorizontal: -spacing.lg },
   fill: { flexGrow: 1 },
+  row: { minHeight: sizes.touch, gap: spacing.xs },
+  roomy: { marginTop: spacing.sm },
 });

@@ -41,7 +41,7 @@ export function LetterRow({ layout }) {
 export function Exits() {
   const { t } = useWords();
   return (
-    <Row spread style={styles.exits}>
+    <Row spread>
       {['left', 'right'].map((side) => (
         <Row key={side} gap="none" style={[styles.exit, side === 'right' && styles.mirrored]}>
           <Icon name={`chevron-double-${side}`} size={16} color="good" />
@@ -55,7 +55,7 @@ export function Exits() {
 /** `seats` has each seat's `look`, `price` and `sitter` by its code. */
 export function CabinRow({ layout, row, seats, ...shared }) {
   return (
-    <Row gap="none" style={layout.legroom_rows.includes(row) && styles.roomy}>
+    <Row gap="none">
       {[...layout.letters].map((letter, at) => {
         const code = row + letter;
         return letter === ' ' ? (
@@ -77,8 +77,6 @@ export function CabinRow({ layout, row, seats, ...shared }) {
 }
 
 const styles = StyleSheet.create({
-  roomy: { marginTop: spacing.sm },
-  exits: { marginVertical: spacing.sm },
   exit: { padding: spacing.xs, borderRadius: radii.sm, backgroundColor: colors.goodTint },
   mirrored: { flexDirection: 'row-reverse' },
 });

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
-import { spacing } from '../../theme';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { initialsOf } from './Seat';
@@ -19,22 +18,20 @@ export function Legend({ layout, sitters }) {
   ];
 
   return (
-    <Row wrap role="group" aria-label={t('seats.legend')} gap="sm" style={styles.legend}>
+    <Row wrap role="group" aria-label={t('seats.legend')} gap="sm" align="flex-start">
       {entries.filter(Boolean).map(({ look, mark, price }) => (
-        <Row key={look} gap="sm">
+        <Column key={look} gap="xs" align="center" style={styles.entry}>
           <SeatShape look={look} mark={mark} size={30} />
-          <Column gap="none">
-            <Text variant="caption" color="muted">
-              {t(`seats.looks.${look}`)}
-            </Text>
-            {price && <Text variant="caption">{price}</Text>}
-          </Column>
-        </Row>
+          <Text variant="caption" color="muted" align="center">
+            {t(`seats.looks.${look}`)}
+            {price && <Text variant="caption">{`\n${price}`}</Text>}
+          </Text>
+        </Column>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg },
+  entry: { flexGrow: 1 },
 });

@@ -1,23 +1,24 @@
 import { MAX_LINE_QUANTITY } from '@solferd/rules/limits.js';
-import { drinkOf } from '@solferd/rules/taxFree.js';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { haptics } from '../../utils/haptics';
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Card } from '../Card';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Picture } from '../Picture';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
-import { decimal, litres } from './measures';
 
 /** A product and its `qty` in the cart: half a row if `upright`, else with its picture at the side. */
-export function GoodsCard({ product, upright, disabled, onChange }) {
-  const { t, money, facts, language } = useWords();
+export function GoodsCard({ product, upright, removable, disabled, onChange }) {
+  const { t, money, facts, decimal } = useWords();
   const { id, name, qty, volume_ml, alcohol_percent } = product;
-  const volume = drinkOf(product) ? litres(volume_ml, language) : `${volume_ml} ml`;
+  const volume =
+    volume_ml < 1000
+      ? `${volume_ml} ml`
+      : t('taxFree.litres', { count: volume_ml / 1000, litres: decimal(volume_ml / 1000) });
 
   function add() {
     haptics.pick();
@@ -34,13 +35,25 @@ export function GoodsCard({ product, upright, disabled, onChange }) {
             {facts(
               t(`taxFree.categories.${product.category}`),
               volume_ml && volume,
-              alcohol_percent && `${decimal(alcohol_percent, language)} %`,
+              alcohol_percent && `${decimal(alcohol_percent)} %`,
             )}
           </Text>
         </Column>
-        <Text variant="heading" color="orangeText">
-          {money(product.price)}
-        </Text>
+        <Row spread wrap gap="none">
+          <Text variant="heading" color="orangeText">
+            {money(product.price)}
+          </Text>
+          {removable && (
+            <IconButton
+              icon="trash-can-outline"
+              variant="quiet"
+              color="muted"
+              label={t('taxFree.remove', { name })}
+              onPress={() => onChange(id, 0)}
+              style={styles.remove}
+            />
+          )}
+        </Row>
         {qty > 0 ? (
           <Stepper
             label={name}
@@ -72,4 +85,5 @@ const styles = StyleSheet.create({
   beside: { width: 116 },
   body: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   words: { flexGrow: 1 },
+  remove: { marginVertical: -spacing.sm },
 });

@@ -8,11 +8,10 @@ import { Column } from '../Layout';
 import { Meter } from '../Meter';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { litres } from './measures';
 
 /** For the flight home, once alcohol has been asked for: the cart and earlier orders together. */
 export function QuotaMeter({ cart: { sale, lines, askerId } }) {
-  const { t, language } = useWords();
+  const { t, decimal } = useWords();
   const { travellers, tax_free_orders } = useTrip();
   if (!askerId || sale.leg.direction !== 'home') return null;
 
@@ -28,7 +27,11 @@ export function QuotaMeter({ cart: { sale, lines, askerId } }) {
       </Text>
       {quota.map(({ drink, used, allowed }) => {
         const label = t(`taxFree.categories.${drink}`);
-        const amounts = { used: litres(used, language), allowed: litres(allowed, language) };
+        const amounts = {
+          used: decimal(used / 1000),
+          allowed: decimal(allowed / 1000),
+          count: allowed / 1000,
+        };
         return (
           <Column key={drink} gap="xs">
             <FactRow label={label} value={t('taxFree.usedOf', amounts)} />

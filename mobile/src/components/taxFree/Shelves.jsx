@@ -32,20 +32,24 @@ export function Shelves({ cart, children }) {
   const [shelf, setShelf] = useState('all');
   const { catalogue, products, askerId, canOrder, setQuantity } = cart;
   const twoAcross = width / fontScale >= ROOM_FOR_TWO;
-  const stocked = CATEGORIES.filter((name) => products.some((product) => isOn(name, product)));
+  const stocked = CATEGORIES.filter((name) =>
+    catalogue.data?.items.some((item) => isOn(name, item)),
+  );
 
   const header = (
     <Column gap="lg">
       {children}
-      <Chips
-        label={t('taxFree.category')}
-        options={['all', ...stocked, 'alcohol'].map((value) => ({
-          value,
-          label: t(`taxFree.categories.${value}`),
-        }))}
-        value={shelf}
-        onChange={setShelf}
-      />
+      {catalogue.data && (
+        <Chips
+          label={t('taxFree.category')}
+          options={['all', ...stocked, 'alcohol'].map((value) => ({
+            value,
+            label: t(`taxFree.categories.${value}`),
+          }))}
+          value={shelf}
+          onChange={setShelf}
+        />
+      )}
       {shelf === 'alcohol' && askerId && (
         <>
           <QuotaMeter cart={cart} />

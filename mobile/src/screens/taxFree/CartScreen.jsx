@@ -41,16 +41,18 @@ function Cart() {
       subtitle={sale.flight}
       offline={t('taxFree.offline')}
       footer={
-        <>
-          <ProblemNotice problem={refusal} />
-          <PriceBar
-            caption={t('common.total')}
-            amount={price.total}
-            label={t('common.toPayment')}
-            disabled={!canOrder || lines.length === 0}
-            onPress={pay}
-          />
-        </>
+        (refusal || lines.length > 0) && (
+          <>
+            <ProblemNotice problem={refusal} />
+            <PriceBar
+              caption={t('common.total')}
+              amount={price.total}
+              label={t('common.toPayment')}
+              disabled={!canOrder || lines.length === 0}
+              onPress={pay}
+            />
+          </>
+        )
       }>
       <Loaded query={cart.catalogue}>
         {() =>
@@ -64,6 +66,7 @@ function Cart() {
               {lines.map((line) => (
                 <GoodsCard
                   key={line.id}
+                  removable
                   product={line}
                   disabled={!canOrder}
                   onChange={cart.setQuantity}
