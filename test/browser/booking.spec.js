@@ -33,7 +33,7 @@ for (const type of ['package', 'hotel', 'flight', 'cruise']) {
       skipRooms: type === 'flight',
     });
     await expect(app.role('radio', /Deposit\s4\s000\skr/)).toBeChecked();
-    await expect(app.role('link', 'Terms of travel')).toBeVisible();
+    await expect(app.role('link', 'Terms')).toBeVisible();
     await expect(app.button('Book with obligation to pay')).toBeVisible();
     await app.pay();
 

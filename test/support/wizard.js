@@ -33,7 +33,7 @@ export function wizardIn(app) {
     enterContact,
 
     /** Fills in every step up to and including `last`, and stays on it. */
-    async fillUpTo(last, product, { travellers, email, skipRooms } = {}) {
+    async fillUpTo(last, product, { travellers, email, skipRooms, afterEach } = {}) {
       const steps = {
         departure: () => chooseDeparture(product),
         travellers: () => next().then(() => enterTravellers(travellers)),
@@ -49,6 +49,7 @@ export function wizardIn(app) {
       };
       for (const [name, fill] of Object.entries(steps)) {
         await fill();
+        await afterEach?.();
         if (name === last) return;
       }
     },

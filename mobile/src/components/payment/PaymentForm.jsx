@@ -14,6 +14,7 @@ import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { AmountChoice } from './AmountChoice';
 import { CardFields } from './CardFields';
+import { Obligation } from './Obligation';
 import { PaymentWait } from './PaymentWait';
 import { PurchaseSummary } from './PurchaseSummary';
 
@@ -54,13 +55,16 @@ export function PaymentForm({ purchase }) {
       subtitle={purchase.title}
       offline={t('payment.offline')}
       footer={
-        <Button
-          icon="lock-outline"
-          label={purchase.checkout ? t('payment.bookAndPay') : label}
-          busy={paying.busy}
-          disabled={!online}
-          onPress={submit}
-        />
+        <>
+          {purchase.checkout && <Obligation purchase={purchase} amount={amount} />}
+          <Button
+            icon="lock-outline"
+            label={purchase.checkout ? t('payment.bookAndPay') : label}
+            busy={paying.busy}
+            disabled={!online}
+            onPress={submit}
+          />
+        </>
       }>
       {problem && <Failure problem={problem} />}
       <AmountChoice purchase={purchase} amount={amount} onChange={setAmount} />

@@ -6,14 +6,14 @@ import { useWords } from '../../hooks/useWords';
 import { TripTile } from '../trip/TripTile';
 
 export function PaymentTile() {
-  const { t, money, date } = useWords();
+  const { t, money, date, facts } = useWords();
   const { booking } = useTrip();
   const overdue = useHomeToday() >= booking.balance_due_date;
   const owed = outstandingAmount(booking);
   const settled = t(booking.cancelled ? 'payment.receipts' : 'payment.allPaid');
   const due = t(overdue ? 'payment.amountDueNow' : 'payment.amountDueOn', {
     amount: money(owed),
-    date: date(booking.balance_due_date, 'dayMonth'),
+    date: facts(date(booking.balance_due_date, 'dayMonth')),
   });
 
   return (

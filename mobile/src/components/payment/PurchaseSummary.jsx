@@ -1,7 +1,4 @@
-import { openBrowserAsync } from 'expo-web-browser';
-
 import { useWords } from '../../hooks/useWords';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { FactRow } from '../FactRow';
 import { PriceBox } from '../Price';
@@ -10,7 +7,7 @@ import { Text } from '../Text';
 /** What is bought and what it costs. Given the `amount` to pay now, also the plan for the rest. */
 export function PurchaseSummary({ purchase, amount = purchase.total }) {
   const { t, money, date } = useWords();
-  const { title, facts, lines, total, dueDate, termsUrl } = purchase;
+  const { title, facts, lines, total, dueDate } = purchase;
   return (
     <>
       {facts && (
@@ -34,16 +31,6 @@ export function PurchaseSummary({ purchase, amount = purchase.total }) {
           </>
         )}
       </PriceBox>
-      {termsUrl && (
-        <Button
-          compact
-          role="link"
-          variant="quiet"
-          icon="open-in-new"
-          label={t('payment.terms')}
-          onPress={() => openBrowserAsync(termsUrl)}
-        />
-      )}
     </>
   );
 }
