@@ -23,6 +23,6 @@ export function Text({ variant = 'body', color = 'text', align, grow, style, ...
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   grow: { flex: 1 },
 });
