@@ -18,7 +18,7 @@ export const posterUrl = (scene, region, seed) => `/media/poster.${scene}.${regi
 export const goodsUrl = (shape, seed) => `/media/goods.${shape}.${seed}.jpg`;
 export const filmUrl = (scene) => `/media/film.${scene}.mp4`;
 
-const toJpeg = (svg) => sharp(Buffer.from(svg)).jpeg({ quality: 74 }).toBuffer();
+const toJpeg = (svg) => sharp(Buffer.from(svg)).jpeg({ quality: 70 }).toBuffer();
 
 const MAKERS = {
   poster: (scene, region, seed) => toJpeg(drawPoster(scene, region, Number(seed))),
@@ -42,7 +42,7 @@ export async function renderMedia(urls, onProgress) {
     await writeFile(draft, await mediaBytes(url));
     await rename(draft, fileOf(url));
     onProgress?.(++done, missing.length);
-  }, availableParallelism());
+  }, availableParallelism() + 1);
 
   await mkdir(MEDIA, { recursive: true });
   await Promise.all(missing.map(save));

@@ -1,12 +1,14 @@
 // Each function gives SVG text. Wherever art is taken, nested lists and `false` will do too.
-const flatten = (art) => art.flat(Infinity).filter(Boolean).join('');
+const flatten = (art) =>
+  Array.isArray(art) ? art.reduce((text, part) => text + flatten(part), '') : art || '';
 
 // Short numbers are much quicker to write and to parse.
-const numbers = (...values) => values.map((value) => Math.round(value * 10) / 10).join(' ');
+const numbers = (...values) =>
+  values.reduce((text, value) => `${text} ${Math.round(value * 10) / 10}`, '');
 
 // Outlines. Many in one `fill` render much faster than an element for each.
-export const box = (x, y, width, height) => `M${x} ${y}h${width}v${height}h${-width}z`;
-export const trace = (points) => `M${points.map((point) => numbers(...point))}`;
+export const box = (x, y, width, height) => `M${numbers(x, y)}h${width}v${height}h${-width}z`;
+export const trace = (points) => `M${flatten(points.map(([x, y]) => numbers(x, y)))}`;
 export const oval = (x, y, rx, ry = rx) =>
   `M${numbers(x - rx, y)}a${numbers(rx, ry, 0, 0, 1, 2 * rx, 0, rx, ry, 0, 0, 1, -2 * rx, 0)}z`;
 export const arch = (x, y, width, height) =>
@@ -46,7 +48,7 @@ export const pierced = (paint, ...outlines) =>
 export const stroke = (paint, width, ...outlines) =>
   `<path fill="none" stroke="${paint}" stroke-width="${width}" d="${flatten(outlines)}"/>`;
 
-export const transformed = (transform, ...art) => `<g transform="${transform}">${flatten(art)}</g>`;
+const transformed = (transform, ...art) => `<g transform="${transform}">${flatten(art)}</g>`;
 /** `scale` is a number or an [x, y] pair. */
 export const at = (x, y, scale, ...art) => transformed(`translate(${x} ${y})scale(${scale})`, art);
 export const turned = (degrees, ...art) => transformed(`rotate(${degrees})`, art);

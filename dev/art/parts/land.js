@@ -78,7 +78,7 @@ export function headland(stage) {
   };
   return [
     fill(lit(WHITE), sliver(300, 1, 360, 4)),
-    fill(gloom, 'M20 0L50-78H666V0z'),
+    fill(gloom, 'M20 0L58-88H666V0z'),
     series(9, (t) => crag(around(22 + t * 580, 12), between(60, 110), 84)),
     series(7, (t) => crag(around(-8 + t * 600, 26), between(34, 64), between(18, 48))),
     fill(

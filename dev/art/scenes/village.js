@@ -43,9 +43,9 @@ function clifftop(stage) {
     at(around(700, 30), 318, 1, landmark(stage)),
     terrace(far(0.08), [570, 1060], 362, 0.95),
     terrace(stage, [490, 1040], 440, 1.1),
-    terrace(stage, [420, 1040], 530, 1.25),
     at(270, 700, 1.5, headland(stage)),
-    grove(stage, [420, 1060], () => 566, 4, 0.9),
+    terrace(stage, [420, 1040], 518, 1.25),
+    grove(stage, [420, 1060], () => 580, 4, 0.9),
     at(220, 690, 0.9, boulders(stage)),
     stage.chance(0.6) && region.palms && at(-20, -14, [-1.1, 1.1], climber(stage)),
   ];
