@@ -2,10 +2,11 @@ import { msOf } from '@solferd/rules/dates.js';
 import { flightNews } from '@solferd/rules/flightNews.js';
 import { keyBy, uniq } from 'es-toolkit';
 
-import { findBookingsOnFlights, retimeBookings, touchBookings } from '../models/bookings.js';
+import { retimeBookings, touchBookings } from '../models/bookings.js';
 import {
   dropOvertakenDelays,
   findFlightFollowers,
+  lockBookingsOnFlights,
   lockFlights,
   updateFlightStatus,
   upsertFlights,
@@ -36,7 +37,7 @@ async function followChanges(tx, before, changedIds) {
   if (changedIds.length === 0) return changedIds;
   const { db } = tx;
   await dropOvertakenDelays(db, changedIds);
-  const legs = await findBookingsOnFlights(db, changedIds);
+  const legs = await lockBookingsOnFlights(db, changedIds);
   const bookingIds = uniq(legs.map((leg) => leg.booking_id));
   await retimeBookings(db, bookingIds);
   await touchBookings(db, bookingIds);

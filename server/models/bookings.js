@@ -59,8 +59,3 @@ export const retimeBookings = (db, ids) =>
               at time zone d.time_zone) as leaves) times
       where d.id = b.destination_id)
     where b.id = any(${ids})`);
-
-export const findBookingsOnFlights = (db, flightIds) =>
-  db.all(sql`
-    select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
-    where l.flight_id = any(${flightIds}) and not b.cancelled`);

@@ -40,6 +40,13 @@ export const dropOvertakenDelays = (db, ids) =>
     where id = any(${ids}) and status_updated_at < rescheduled_at
       and status in ('scheduled', 'delayed')`);
 
+/** Locked first, so that a booking whose two flights change at once is timed by both. */
+export const lockBookingsOnFlights = (db, flightIds) =>
+  db.all(sql`
+    select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
+    where l.flight_id = any(${flightIds}) and not b.cancelled
+    order by b.id for no key update of b`);
+
 export const findFlightFollowers = (db, flightIds, now) =>
   db.all(sql`
     select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id

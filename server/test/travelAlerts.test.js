@@ -31,7 +31,6 @@ async function passenger(options) {
 
   return {
     booking_number,
-    status,
     report: (...report) => server.import('flight-status', [status(...report)]),
     schedule: (minutes, departs) =>
       server.import('flights', [
@@ -139,6 +138,23 @@ test('a schedule that is only sent again leaves a delay standing', async () => {
   await who.schedule(20, DAY);
   assert.equal((await who.leg()).latest_dep, DELAY.latest_dep);
   assert.equal((await titles(who)).length, 1);
+});
+
+test('a booking follows both its flights when they are delayed at once', async () => {
+  server.clock.set(NOW);
+  const travellers = await Promise.all(
+    [1, 2, 3].map(() => server.traveller({ departs_in_min: DAY })),
+  );
+  const delay = (flight, departs) =>
+    server.import('flight-status', [
+      { flight, status: 'delayed', latest_dep: at(departs), updated_at: at(10) },
+    ]);
+
+  for (const { booking, get } of travellers) {
+    await Promise.all([delay(booking.out_flight, DAY + 60), delay(booking.home_flight, 9 * DAY)]);
+    const { departure_at, end_date } = (await get('/trip')).body.booking;
+    assert.deepEqual([departure_at, end_date], [at(DAY + 60), '2027-02-14']);
+  }
 });
 
 test('a pickup alerts when it is set or changed, and not when it is sent again', async () => {
