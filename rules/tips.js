@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { text } from './fields.js';
 import { MAX_TIP_LENGTH } from './limits.js';
 
-export const TIP_CATEGORIES = ['excursion', 'restaurant', 'beach', 'general'];
+export const TIP_CATEGORIES = ['beach', 'restaurant', 'excursion', 'general'];
 export const TIP_STATUSES = ['pending', 'published', 'declined'];
 export const MAX_SIGNATURE_LENGTH = 60;
 

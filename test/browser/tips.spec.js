@@ -6,13 +6,13 @@ test("a traveller's tip reaches visitors once the guide has published it", async
   server,
 }) => {
   const booking = await server.makeBooking({ departs_in_min: -24 * 60 });
-  const words = `The cove past the lighthouse is calm until noon (${booking.id.slice(0, 8)})`;
+  const words = `Walk to the lighthouse before noon (${booking.id.slice(0, 8)})`;
   const tipOn = (phone) => phone.role('article').filter({ hasText: words });
 
   await app.signIn(booking);
   await app.button(/^Tips from travellers/).click();
   await app.button('Write a tip').click();
-  await app.role('dialog').getByRole('radio', { name: 'Beaches' }).click();
+  await app.role('dialog').getByRole('radio', { name: 'Excursions' }).click();
   await app.field('Your tip').fill(words);
   await app.button('Close').click();
   await app.button('Keep writing').click();
@@ -30,9 +30,9 @@ test("a traveller's tip reaches visitors once the guide has published it", async
 
   const visitor = await newPhone();
   await visitor.open(app.page.url());
-  await visitor.role('radio', 'Beaches').click();
+  await visitor.role('radio', 'Excursions').click();
   await expect(tipOn(visitor)).toContainText('Ingrid, Oslo');
-  await visitor.role('radio', 'Restaurants').click();
+  await visitor.role('radio', 'General').click();
   await expect(visitor.role('progressbar')).toBeHidden();
   await expect(tipOn(visitor)).toBeHidden();
   await expect(visitor.button('Write a tip')).toBeHidden();

@@ -52,6 +52,7 @@ export function HotelLife({ hotel, actionFor }) {
       )}
       {activities.length > 0 && (
         <Section title={t('hotel.activities')}>
+          {actionFor && <Text color="muted">{t('plan.whyStar')}</Text>}
           <Card>
             {weekdays.map((weekday, at) => (
               <Fragment key={weekday}>

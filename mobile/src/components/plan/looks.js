@@ -12,6 +12,6 @@ export const MOMENT_LOOKS = {
   embarkation: travel('ferry'),
   checkIn: travel('login'),
   checkOut: travel('logout'),
-  excursion: leisure('hiking'),
+  excursion: leisure('sail-boat'),
   activity: leisure('star'),
 };

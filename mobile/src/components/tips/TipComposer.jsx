@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_TIP_LENGTH } from '@solferd/rules/limits.js';
-import { MAX_SIGNATURE_LENGTH, tipDraft } from '@solferd/rules/tips.js';
+import { MAX_SIGNATURE_LENGTH, TIP_CATEGORIES, tipDraft } from '@solferd/rules/tips.js';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { categoryOptions } from './categories';
 
-export function TipComposer({ category = 'general', onSent, onClose }) {
+export function TipComposer({ category = TIP_CATEGORIES[0], onSent, onClose }) {
   const { t } = useWords();
   const [leaving, setLeaving] = useState(false);
   const { control, handleSubmit } = useForm({
