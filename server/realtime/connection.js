@@ -76,7 +76,6 @@ export function serveConnection(context, hub, socket) {
     else if (!frame) socket.close(CLOSE_CODES.rubbish);
     else handling = handling.then(() => handle(frame)).catch((error) => fail(error, frame.data));
   });
-  socket.on('ping', () => isFlooding() && socket.close(CLOSE_CODES.flooding));
   socket.on('pong', () => (socket.awaitsPong = false));
   socket.on('error', (error) => context.log.debug({ err: error }, 'socket failed'));
   socket.on('close', () => clearTimeout(deadline));
