@@ -139,6 +139,18 @@ test('the inbox puts the longest wait first, and those not on their trip last', 
   assert.deepEqual(await listed(await resort.guide()), [longest, latest, notYetLeft, home]);
 });
 
+test('a long inbox comes in pages, and its count covers them all', async () => {
+  const resort = await makeResort(server);
+  const guide = await resort.guide();
+  await Promise.all(range(31).map(async () => ask(await resort.traveller(), 'Hello')));
+
+  const first = (await guide.get('/threads')).body;
+  const last = (await guide.get(`/threads?cursor=${first.next_cursor}`)).body;
+  assert.deepEqual([last.items.length, last.next_cursor], [1, null]);
+  assert.equal(new Set([...first.items, ...last.items].map(({ id }) => id)).size, 31);
+  assert.equal((await guide.get('/inbox')).body.waiting, 31);
+});
+
 test('a guide sees nothing of another destination, nor a traveller of another booking', async () => {
   const { resort, traveller, guide } = await meet();
   const stranger = await (await makeResort(server)).guide();
