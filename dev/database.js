@@ -16,8 +16,12 @@ export const siblingOf = (url, name) => Object.assign(new URL(url), { pathname: 
 
 const quotedName = (url) => pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 
-export const createDatabase = (url) =>
-  runOn(siblingOf(url, 'postgres'), `create database ${quotedName(url)}`);
+/** Empty, or a copy of the database at `original`. */
+export const createDatabase = (url, original = siblingOf(url, 'template1')) =>
+  runOn(
+    siblingOf(url, 'postgres'),
+    `create database ${quotedName(url)} template ${quotedName(original)}`,
+  );
 
 export const dropDatabase = (url) =>
   runOn(siblingOf(url, 'postgres'), `drop database if exists ${quotedName(url)} with (force)`);

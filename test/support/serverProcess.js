@@ -7,7 +7,7 @@ import { TEST_SETTINGS } from './server.js';
  * The server as a real process on this database, with the dev stand-ins. `sent` gathers its mail,
  * SMS and push, and `stop` takes a signal such as 'SIGKILL'.
  */
-export async function startServerProcess(databaseUrl, settings) {
+export async function startServerProcess(databaseUrl, settings, { stdout = 'inherit' } = {}) {
   const child = fork(new URL('serverEntry.js', import.meta.url), {
     env: {
       ...process.env,
@@ -17,6 +17,7 @@ export async function startServerProcess(databaseUrl, settings) {
       ...settings,
     },
     execArgv: [],
+    stdio: ['ignore', stdout, 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
   const sent = [];
