@@ -31,6 +31,7 @@ export function handlersFor(context, route) {
 
     const result = await route.handle(context, call);
     if (route.file) return response.attachment(result.name).type(route.file).send(result.content);
+    if (Buffer.isBuffer(result)) return response.type('json').send(result);
     return result === undefined ? response.status(204).end() : response.json(result);
   }
 
