@@ -10,25 +10,14 @@ export const rowNumbers = (layout) =>
 
 export const seatLetters = (layout) => [...layout.letters.replaceAll(' ', '')];
 
-/** Every seat, from the front and from the left. `taken` is a set of codes. */
-export function seatsIn(layout, taken = new Set()) {
-  const letters = seatLetters(layout);
-  const seats = [];
-  for (const row of rowNumbers(layout)) {
-    const roomy = layout.legroom_rows.includes(row);
-    const price = roomy ? layout.legroom_price : layout.standard_price;
-    for (const letter of letters) {
-      const code = row + letter;
-      seats.push({
-        code,
-        class: roomy ? 'extra_legroom' : 'standard',
-        price,
-        taken: taken.has(code),
-      });
-    }
-  }
-  return seats;
-}
+/** Every seat, from the front and from the left. */
+export const seatsIn = (layout) =>
+  rowNumbers(layout).flatMap((row) => {
+    const kind = layout.legroom_rows.includes(row)
+      ? { class: 'extra_legroom', price: layout.legroom_price }
+      : { class: 'standard', price: layout.standard_price };
+    return seatLetters(layout).map((letter) => ({ code: row + letter, ...kind }));
+  });
 
 export function placeInRow({ letters }, code) {
   const at = letters.indexOf(code.at(-1));

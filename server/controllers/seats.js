@@ -1,14 +1,27 @@
 import { seatsIn } from '@solferd/rules/cabin.js';
-import { partition } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 
 import { idFor } from '../models/ids.js';
 import { blockSeats, findSeatMap, unblockSeats } from '../models/seats.js';
 import { notFound } from '../refusal.js';
 
+// Writing hundreds of seats as JSON costs more than the query, so each layout's are written once.
+const seatTexts = memoize((layoutJson) =>
+  seatsIn(JSON.parse(layoutJson)).map((seat) => ({
+    code: seat.code,
+    free: JSON.stringify({ ...seat, taken: false }),
+    taken: JSON.stringify({ ...seat, taken: true }),
+  })),
+);
+
 export async function showSeatMap({ db }, { session, params }) {
   const map = await findSeatMap(db, session.booking_id, params.id);
-  if (!map?.layout) throw notFound('Seat map');
-  return { layout: map.layout, seats: seatsIn(map.layout, new Set(map.taken.split(' '))) };
+  if (!map?.layout_json) throw notFound('Seat map');
+  const codes = new Set(map.taken.split(' '));
+  const seats = seatTexts(map.layout_json).map(({ code, free, taken }) =>
+    codes.has(code) ? taken : free,
+  );
+  return Buffer.from(`{"layout":${map.layout_json},"seats":[${seats.join(',')}]}`);
 }
 
 /** A seat that is sold or held in the app is neither taken nor freed. */

@@ -17,7 +17,7 @@ export const layoutOfFlight = sql`
 /** `taken` is the codes with spaces between, which is far quicker to read than an array. */
 export const findSeatMap = (db, bookingId, legId) =>
   db.one(sql`
-    select ${asObject(layoutOfFlight)} as layout,
+    select ${asObject(layoutOfFlight)}::text as layout_json,
       (select coalesce(string_agg(code, ' '), '') from seats where flight_id = f.id) as taken
     from flight_legs l join flights f on f.id = l.flight_id
     where l.id = ${legId} and l.booking_id = ${bookingId}`);
