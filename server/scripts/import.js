@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { Argument, program } from 'commander';
+import { Argument, Option, program } from 'commander';
 import dotenv from 'dotenv';
 
 import { closeContext, openContext } from '../context.js';
@@ -48,6 +48,11 @@ async function run(kindName, path, { withdraw, ...options }) {
   }
 }
 
+// Without the `--`, npm keeps this flag for itself, and the import would be a real one.
+const dryRun = new Option('--dry-run', 'check every row, and store nothing').env(
+  'npm_config_dry_run',
+);
+
 dotenv.config({ quiet: true });
 
 await program
@@ -55,7 +60,7 @@ await program
   .description('Stores every row of a file, or none. See docs/importing.md.')
   .addArgument(new Argument('<kind>', 'what the file holds').choices(Object.keys(kinds)))
   .argument('<file>', 'a CSV or xlsx file')
-  .option('--dry-run', 'check every row, and store nothing')
+  .addOption(dryRun)
   .option('--withdraw', 'delete what the rows name')
   .option('--sheet <name>', "the workbook's sheet to read")
   .option('--ignore <columns...>', 'columns of your own whose names are like ours')

@@ -72,7 +72,7 @@ test('an operator goes from an empty database to a paid balance in the feed', as
   const runImport = (kind, ...flags) =>
     promisify(execFile)(
       'npm',
-      ['run', '--silent', 'import', '--', kind, `dev/samples/${kind}.csv`, ...flags],
+      ['run', '--silent', 'import', kind, `dev/samples/${kind}.csv`, ...flags],
       {
         cwd,
         env: { ...machine, DATABASE_URL: database.url },
