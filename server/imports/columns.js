@@ -18,13 +18,11 @@ export const oneOf = (...values) => ({ cell: 'word', schema: z.enum(values) });
 export const email = { cell: 'text', schema: contact.email };
 export const phone = { cell: 'text', schema: contact.phone };
 export const position = { lat: decimal(-90, 90), lng: decimal(-180, 180) };
-export const iata = {
+export const shaped = (pattern, problem) => ({
   cell: 'text',
-  schema: fields
-    .text(100)
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'not_an_airport_code'),
-};
+  schema: fields.text(20).toUpperCase().regex(pattern, problem),
+});
+export const iata = shaped(/^[A-Z]{3}$/, 'not_an_airport_code');
 export const bookingNumber = { cell: 'booking number', schema: fields.digits(8, 'needs_8_digits') };
 
 /** A time with no offset is on the clocks of `zoneOf(related)`. */

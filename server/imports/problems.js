@@ -52,6 +52,7 @@ const EXPECTED = {
   not_an_email: 'an e-mail address',
   not_a_phone_number: 'a phone number. A foreign one starts with + or 00',
   not_a_media_address: 'an address that starts with https:// or /media/',
+  not_a_number_to_dial: 'a number to dial, such as 112',
   not_a_seat: 'a seat such as 12A',
   not_seat_letters: 'seat letters with a space for each aisle, such as ABC DEF',
   unreadable_character: 'text that can be stored',

@@ -16,12 +16,7 @@ export const flightKinds = {
     columns: {
       ref: column.ref,
       aircraft: text(),
-      letters: {
-        cell: 'text',
-        schema: text(14)
-          .schema.toUpperCase()
-          .regex(/^[A-Z]+( [A-Z]+)+$/, 'not_seat_letters'),
-      },
+      letters: column.shaped(/^[A-Z]{1,5}( [A-Z]{1,5}){1,2}$/, 'not_seat_letters'),
       row_count: column.integer(1, 99),
       skipped_rows: rowNumbers,
       exit_rows: rowNumbers,

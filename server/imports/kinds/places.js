@@ -48,7 +48,7 @@ export const placeKinds = {
       featured_rank: optional(column.integer(1, 1000)),
       air_c: monthlyTemperatures,
       sea_c: monthlyTemperatures,
-      emergency_number: optional(text(20)),
+      emergency_number: optional(column.shaped(/^\+?[\d\s]+$/, 'not_a_number_to_dial')),
       currency: optional(text(40)),
       plugs: optional(text(40)),
       ...bilingual('roaming', optional(text())),
