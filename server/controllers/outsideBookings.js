@@ -45,7 +45,7 @@ function merged(record, stored, { BALANCE_DUE_DAYS }) {
   const booking = { ...record, id: stored?.id ?? record.id };
   booking.user_id = stored?.user_id ?? idFor('users', record.id);
   if (isFromApp(record)) for (const name of KEPT_FROM_APP) booking[name] ??= stored[name];
-  if (stored?.contacts_erased) for (const name of CONTACTS) booking[name] = null;
+  if (stored?.contacts_erased) Object.assign(booking, pick(stored, USER_FIELDS));
   for (const name of Object.values(FLIGHTS)) {
     if (record[name] === undefined) booking[name] = stored?.[name] ?? null;
   }
