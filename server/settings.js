@@ -12,7 +12,7 @@ const count = (fallback) =>
 /** What the server itself needs. `.env.example` explains each. */
 const SERVER_SETTINGS = {
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_POOL_SIZE: count(10),
+  DATABASE_POOL_SIZE: count(10).refine((size) => size >= 2, 'must be at least 2'),
   HOST: z.string().default('127.0.0.1'),
   PORT: count(4000),
   TOKEN_SECRET: secret,
