@@ -46,12 +46,22 @@ test('the default items fit the season', async () => {
     { ...place, ref: 'measured', lat: 69, air_c: [-2, -2, 0, 3, 8, 13, 16, 14, 10, 5, 1, -1] },
     { ...place, ref: 'southern', lat: -40 },
   ]);
+  await server.import(
+    'hotels',
+    ['measured', 'southern'].map((destination) => ({
+      ref: `${destination}-1`,
+      destination,
+      name: 'Hotel Aurora',
+      address: 'Storgata 1',
+      lat: 69,
+      lng: 19,
+    })),
+  );
   const year = new Date().getFullYear() + 1;
   const stay = (destination, month) =>
     defaultsFor({
       destination,
       type: 'hotel',
-      hotel: 'crete-1',
       out_flight: null,
       home_flight: null,
       start_date: `${year}-${month}-10`,

@@ -43,8 +43,8 @@ export function entriesOf(state) {
   for (const { id, role } of state.accounts.all) {
     const pocket = state.pockets[id];
     // Travellers' messages are not left on a guide's phone.
-    const { [PAGED]: pages = {}, ...parts } = role === 'guide' ? { queue: pocket.queue } : pocket;
-    for (const [page, value] of Object.entries(pages))
+    const { messagePages = {}, ...parts } = role === 'guide' ? { queue: pocket.queue } : pocket;
+    for (const [page, value] of Object.entries(messagePages))
       entries.set(`${ROOT}${id}/${PAGED}/${page}`, value);
     for (const [name, value] of Object.entries(parts)) entries.set(`${ROOT}${id}/${name}`, value);
   }
