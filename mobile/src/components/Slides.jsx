@@ -16,7 +16,7 @@ function leaveScrollingToThePage(pan) {
   pan.config.touchAction = 'pan-y';
 }
 
-const renderPicture = ({ item }) => <Picture url={item} style={styles.fill} />;
+const renderPicture = ({ item }) => <Picture url={item} style={styles.picture} />;
 
 /** Pictures to swipe through, under any `children`, with arrows that `arrowsStyle` places. */
 export function Slides({ urls, index, onChange, style, arrowsStyle, children }) {
@@ -66,5 +66,7 @@ export function Slides({ urls, index, onChange, style, arrowsStyle, children }) 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A mouse would drag the picture itself.
+  picture: { flex: 1, pointerEvents: 'none' },
   arrows: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.navy },
 });

@@ -37,6 +37,10 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   PROVIDER_GOOGLE: 'google',
 }));
+jest.mock('expo-video', () => {
+  const player = Object.assign(new globalThis.expo.EventEmitter(), { play: jest.fn() });
+  return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player) };
+});
 jest.mock('../../src/config/routes', () => require('./routes'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

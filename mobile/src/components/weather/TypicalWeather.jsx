@@ -18,7 +18,13 @@ const SERIES = [
 
 // Twelve columns have no room for larger text; the pills and the spoken label carry the figures.
 const Figure = (props) => (
-  <Text variant="caption" maxFontSizeMultiplier={1} numberOfLines={1} {...props} />
+  <Text
+    variant="caption"
+    maxFontSizeMultiplier={1}
+    align="center"
+    style={styles.figure}
+    {...props}
+  />
 );
 
 function Month({ name, readings, heightOf, marked }) {
@@ -113,6 +119,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 1,
   },
-  bars: { gap: 1, height: BAR_HEIGHT.most },
-  bar: { width: 7, borderRadius: radii.pill },
+  bars: { alignSelf: 'stretch', justifyContent: 'center', gap: 1, height: BAR_HEIGHT.most },
+  figure: { minWidth: spacing.xxxl },
+  bar: { width: '28%', borderRadius: radii.pill },
 });
