@@ -6,7 +6,12 @@ import { LANGUAGES } from './languages.js';
 export const GUIDEBOOK_FORMAT = 1;
 export const MAX_GUIDEBOOK_BYTES = 30_000_000;
 export const MANIFEST = 'manifest.json';
-export const SECTIONS = ['beaches', 'restaurants', 'excursions', 'facts'];
+
+const SECTIONS = ['beaches', 'restaurants', 'excursions', 'facts'];
+
+/** The sections that `hasEntries`, and Facts, which every destination has. */
+export const sectionsWhere = (hasEntries) =>
+  SECTIONS.filter((section) => section === 'facts' || hasEntries(section));
 
 const PICTURE_FILE = /^pictures\/\w+\.\w+$/;
 

@@ -14,6 +14,8 @@ export const files = {
     const file = fileAt(path);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
+    // On a disk that fills up, Android can write a part and report nothing.
+    if (file.size !== bytes.length) throw new Error('Only part of the file was written');
   },
 
   /** The names of the files and folders at the top. */

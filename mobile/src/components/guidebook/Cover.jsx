@@ -19,7 +19,7 @@ export function Cover({ title, country, intro, photoUrl }) {
           />
         </Picture>
       )}
-      <Column gap="xs" style={styles.words}>
+      <Column gap="sm" style={styles.words}>
         <Text variant="overline" color="gold">
           {country}
         </Text>

@@ -1,3 +1,5 @@
+import { sectionsWhere } from '@solferd/rules/guidebook.js';
+
 import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card';
@@ -6,7 +8,13 @@ import { Loaded } from '../Loaded';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { Cover } from './Cover';
-import { SECTION_LOOKS, sectionsWhere } from './sections';
+
+const SECTION_LOOKS = {
+  beaches: { icon: 'beach', tone: 'orange' },
+  restaurants: { icon: 'silverware-fork-knife', tone: 'warning' },
+  excursions: { icon: 'hiking', tone: 'good' },
+  facts: { icon: 'information-outline', tone: 'navy' },
+};
 
 /** What the guidebook holds, for someone who hasn't downloaded it. */
 export function GuidebookOffer({ query }) {

@@ -1,3 +1,4 @@
+import { sectionsWhere } from '@solferd/rules/guidebook.js';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
@@ -12,7 +13,6 @@ import { Climate } from './Climate';
 import { Cover } from './Cover';
 import { PracticalFacts } from './PracticalFacts';
 import { SavedCopy } from './SavedCopy';
-import { SECTION_LOOKS, sectionsWhere } from './sections';
 
 export function Magazine({ download }) {
   const { t } = useWords();
@@ -37,11 +37,7 @@ export function Magazine({ download }) {
       {sections.length > 1 && (
         <Chips
           label={t('guidebook.contents')}
-          options={sections.map((value) => ({
-            value,
-            icon: SECTION_LOOKS[value].icon,
-            label: t(`guidebook.section.${value}`),
-          }))}
+          options={sections.map((value) => ({ value, label: t(`guidebook.section.${value}`) }))}
           value={open}
           onChange={setChosen}
         />

@@ -76,6 +76,7 @@ export function ItemList({ list, scroller, onDelete, children }) {
           activeItemScale={1.02}
           inactiveItemOpacity={1}
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           onDragStart={haptics.pick}
           onDragEnd={({ key, toIndex }) => edits.move({ id: key, list }, toIndex)}
