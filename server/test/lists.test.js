@@ -53,6 +53,7 @@ test('the default items fit the season', async () => {
       destination,
       name: 'Hotel Aurora',
       address: 'Storgata 1',
+      description_nb: 'Ved havna.',
       lat: 69,
       lng: 19,
     })),
