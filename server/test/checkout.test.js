@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 
 import { addDays, DAY, MINUTE } from '@solferd/rules/dates.js';
 import { createClient } from '@solferd/test/support/client.js';
-import { eventually } from '@solferd/test/support/eventually.js';
+import { waitUntil } from '@solferd/test/support/waitUntil.js';
 import { ADULTS, checkoutFor, makeProduct, startCheckout } from '@solferd/test/support/products.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 import { countBy, range } from 'es-toolkit';
@@ -43,7 +43,7 @@ test('a deposit books the trip, signs the visitor in and mails a confirmation in
   assert.equal(booking.balance_due_date, addDays(product.date, -35));
   assert.deepEqual(await leftOf(product), [38, 9, 2]);
 
-  const { subject, text } = await eventually(
+  const { subject, text } = await waitUntil(
     () => server.outbox.items.find(({ to }) => to === request.contact_email) ?? assert.fail(),
   );
   assert.equal(subject, `Bestilling ${booking.booking_number} er bekreftet`);

@@ -4,7 +4,7 @@ import { after, afterEach, before, test } from 'node:test';
 import { HOUR, MINUTE, msOf } from '@solferd/rules/dates.js';
 import { EVENTS } from '@solferd/rules/events.js';
 import { ask, makeResort, reply } from '@solferd/test/support/chat.js';
-import { eventually } from '@solferd/test/support/eventually.js';
+import { waitUntil } from '@solferd/test/support/waitUntil.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 
 let server;
@@ -20,7 +20,7 @@ async function isEscalatedAt(instant, traveller) {
 
 // The server's own sweep may have taken the thread first, and not yet have committed.
 const escalatesAt = (instant, traveller) =>
-  eventually(async () => assert.ok(await isEscalatedAt(instant, traveller)));
+  waitUntil(async () => assert.ok(await isEscalatedAt(instant, traveller)));
 
 const mailedAbout = ({ booking }) =>
   server.outbox.items
@@ -59,7 +59,7 @@ test('case 19: a closed "Thanks" is never escalated, and two later questions are
 
   await Promise.all([phone, desk].map((socket) => socket.next(EVENTS.threadEscalated)));
   const addresses = guides.map(({ guide }) => guide.email).sort();
-  await eventually(() => assert.deepEqual(mailedAbout(traveller), addresses));
+  await waitUntil(() => assert.deepEqual(mailedAbout(traveller), addresses));
   assert.equal(desk.frames.filter(({ type }) => type === EVENTS.threadEscalated).length, 1);
   assert.deepEqual(
     desk.frames.filter(({ type }) => type === EVENTS.alert).map(({ data }) => data.texts.en.title),
@@ -78,7 +78,7 @@ test("an early question counts from the trip's start, and with no guides goes to
 
   assert.equal(await isEscalatedAt(start + 29 * MINUTE, traveller), false);
   await escalatesAt(start + 30 * MINUTE, traveller);
-  await eventually(() => assert.deepEqual(mailedAbout(traveller), ['duty@example.com']));
+  await waitUntil(() => assert.deepEqual(mailedAbout(traveller), ['duty@example.com']));
 });
 
 test('nothing is escalated after the last day, or for a cancelled booking', async () => {

@@ -5,7 +5,7 @@ import { addDays, HOUR, msOf } from '@solferd/rules/dates.js';
 import { CLOSE_CODES, EVENTS } from '@solferd/rules/events.js';
 import { MAX_AMOUNT } from '@solferd/rules/limits.js';
 import { importProduct } from '@solferd/test/support/catalogue.js';
-import { eventually } from '@solferd/test/support/eventually.js';
+import { waitUntil } from '@solferd/test/support/waitUntil.js';
 import { makeExcursion, seatPurchase, STANDARD_SEAT } from '@solferd/test/support/extras.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 import { omit, pick, range } from 'es-toolkit';
@@ -167,7 +167,7 @@ test('cancelling refunds extras and tells the traveller once, and no import revi
   assert.equal((await tripOf(traveller)).booking.status, 'cancelled');
   assert.deepEqual(refundsOf(server, seat), [STANDARD_SEAT]);
   const title = 'Your trip is cancelled';
-  await eventually(() => {
+  await waitUntil(() => {
     assert.equal(
       server.outbox.items.filter(
         ({ to, subject }) => to === booking.contact_email && subject === title,

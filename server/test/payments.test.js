@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 
 import { TEST_CARDS } from '@solferd/dev/standIns/cards.js';
 import { MINUTE } from '@solferd/rules/dates.js';
-import { eventually } from '@solferd/test/support/eventually.js';
+import { waitUntil } from '@solferd/test/support/waitUntil.js';
 import { captureLog } from '@solferd/test/support/logs.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 import { range } from 'es-toolkit';
@@ -93,7 +93,7 @@ test('the sweep settles a charge whose answer was lost', async () => {
   await traveller.pay(BALANCE, { card: 'charges_then_times_out' });
   assert.equal(await owedBy(traveller), BALANCE.amount);
   await wait(MINUTE);
-  await eventually(async () => assert.equal(await owedBy(traveller), 0));
+  await waitUntil(async () => assert.equal(await owedBy(traveller), 0));
 });
 
 test('the sweep cancels a charge that never arrived, so that the trip can be paid anew', async (t) => {
@@ -102,7 +102,7 @@ test('the sweep cancels a charge that never arrived, so that the trip can be pai
   const { id } = (await traveller.pay(BALANCE)).body;
   assert.equal((await traveller.pay(BALANCE)).body.error.code, 'payment_under_way');
   await wait(MINUTE);
-  await eventually(async () =>
+  await waitUntil(async () =>
     assert.equal((await traveller.pay(BALANCE)).body.status, 'succeeded'),
   );
   assert.equal((await server.cards.lookUp(id)).status, 'failed');
@@ -118,9 +118,9 @@ test('money that arrives after its hold has lapsed is refunded, and the travelle
   const { body } = await traveller.get('/payments/late');
   assert.deepEqual([body.status, body.reason], ['failed', 'hold_lapsed']);
   await server.sweep();
-  await eventually(async () => assert.deepEqual(await takenFrom(traveller), []));
+  await waitUntil(async () => assert.deepEqual(await takenFrom(traveller), []));
   assert.equal(await owedBy(traveller), BALANCE.amount);
-  await eventually(() =>
+  await waitUntil(() =>
     assert.match(
       server.outbox.items.findLast(({ to }) => to === traveller.booking.contact_email).subject,
       /refunding/,
@@ -144,7 +144,7 @@ test('a balance paid elsewhere during the approval is not paid twice', async () 
 
   assert.equal((await traveller.get('/payments/slow')).body.reason, 'already_paid');
   await server.sweep();
-  await eventually(async () => assert.deepEqual(await takenFrom(traveller), []));
+  await waitUntil(async () => assert.deepEqual(await takenFrom(traveller), []));
   assert.equal(await owedBy(traveller), 0);
 });
 

@@ -5,7 +5,7 @@ import { after, before, test } from 'node:test';
 
 import { HOUR } from '@solferd/rules/dates.js';
 import { EVENTS } from '@solferd/rules/events.js';
-import { eventually } from '@solferd/test/support/eventually.js';
+import { waitUntil } from '@solferd/test/support/waitUntil.js';
 import { serve } from '@solferd/test/support/serve.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 import sql from 'sql-template-tag';
@@ -59,7 +59,7 @@ async function withPhone(client, { language = 'en', ...phone } = {}) {
 }
 
 const allDelivered = () =>
-  eventually(async () => {
+  waitUntil(async () => {
     const waiting = await server.context.db.all(sql`
       select id from pgboss.job where name = 'push' and state < 'completed'`);
     assert.deepEqual(waiting, []);
@@ -132,7 +132,7 @@ test('a retry reaches only the phone that failed, and not once it has signed out
     errorsByToken.set(pushToken, 'ServiceUnavailable');
 
   await alert(lucky);
-  await eventually(() => assert.ok(unlucky.refusals().length >= 2));
+  await waitUntil(() => assert.ok(unlucky.refusals().length >= 2));
   await leaving.delete('/session');
   errorsByToken.clear();
   await allDelivered();

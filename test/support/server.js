@@ -35,15 +35,16 @@ export async function createTestDatabase() {
 /**
  * The real server on a database of its own, with the dev stand-ins and a clock that can be moved.
  * `settings` adds to the environment, `prepare` seeds, and other options replace stand-ins.
+ * `stop` does not drop a `database` that the caller passed in.
  */
-export async function startTestServer({ settings, prepare = seedBasics, ...parts } = {}) {
-  const database = await createTestDatabase();
+export async function startTestServer({ settings, database, prepare = seedBasics, ...parts } = {}) {
+  const ownDatabase = database ? undefined : await createTestDatabase();
   const clock = createClock();
   const server = await startWithStandIns(
-    { ...TEST_SETTINGS, DATABASE_URL: database.url, ...settings },
+    { ...TEST_SETTINGS, DATABASE_URL: (database ?? ownDatabase).url, ...settings },
     { clock, prepare, ...parts },
   ).catch(async (error) => {
-    await database.drop();
+    await ownDatabase?.drop();
     throw error;
   });
   const { context, outbox, url } = server;
@@ -111,7 +112,7 @@ export async function startTestServer({ settings, prepare = seedBasics, ...parts
 
     async stop() {
       await server.stop();
-      await database.drop();
+      await ownDatabase?.drop();
     },
   };
 }

@@ -1,18 +1,28 @@
-// What `startServerProcess` runs. The parent hears its address and all that it sends, and moves its clock.
+// The entry point that `startServerProcess` forks.
 import { createOutbox } from '@solferd/dev/standIns/outbox.js';
 import { startWithStandIns } from '@solferd/dev/standIns/server.js';
 import { createCardGateway } from '@solferd/server/gateways/cards.js';
+import { createMailGateway } from '@solferd/server/gateways/mail.js';
+import { createSmsGateway } from '@solferd/server/gateways/sms.js';
+import { sweepOnce } from '@solferd/server/jobs/index.js';
 import { stopOnSignal } from '@solferd/server/server.js';
 
+import { emitToParent, serveParent } from './childProcess.js';
 import { createClock } from './clock.js';
 
+const { env } = process;
 const clock = createClock();
-const outbox = createOutbox((sent) => process.send({ sent }));
-process.on('message', ({ now }) => clock.set(now));
-process.on('disconnect', () => process.exit(1));
+const cardTimeoutMs = env.CARD_TIMEOUT_MS && Number(env.CARD_TIMEOUT_MS);
 
-// Processes that are given a gateway share its ledger.
-const gateway = process.env.CARD_GATEWAY_URL && { cards: createCardGateway(process.env) };
-const server = await startWithStandIns(process.env, { clock, outbox, ...gateway });
+const server = await startWithStandIns(env, {
+  clock,
+  outbox: createOutbox(emitToParent),
+  ...(env.CARD_GATEWAY_URL && { cards: createCardGateway(env, cardTimeoutMs) }),
+  ...(env.SMTP_URL && { mail: createMailGateway(env) }),
+  ...(env.SMS_URL && { sms: createSmsGateway(env) }),
+});
 stopOnSignal(server);
-process.send({ url: server.url });
+serveParent(
+  { url: server.url },
+  { setClock: clock.set, runSweeps: () => sweepOnce(server.context) },
+);

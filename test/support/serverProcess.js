@@ -1,40 +1,28 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-
+import { startChildProcess } from './childProcess.js';
 import { TEST_SETTINGS } from './server.js';
 
+// Service URLs are never inherited from the developer's environment.
+const UNSET_SERVICE_URLS = { CARD_GATEWAY_URL: undefined, SMTP_URL: undefined, SMS_URL: undefined };
+
 /**
- * The server as a real process on this database, with the dev stand-ins. `sent` gathers its mail,
- * SMS and push, and `stop` takes a signal such as 'SIGKILL'.
+ * Starts the server in a child process. It uses the real client for each service URL in `settings`
+ * and the dev stand-ins otherwise, whose mail, SMS and push are collected in `sent`.
+ * `outputOptions` is `startChildProcess`'s `stdout` or `onOutput`. `stop` takes a signal name.
  */
-export async function startServerProcess(databaseUrl, settings, { stdout = 'inherit' } = {}) {
-  const child = fork(new URL('serverEntry.js', import.meta.url), {
-    env: {
-      ...process.env,
-      CARD_GATEWAY_URL: undefined,
-      ...TEST_SETTINGS,
-      DATABASE_URL: databaseUrl,
-      ...settings,
-    },
-    execArgv: [],
-    stdio: ['ignore', stdout, 'inherit', 'ipc'],
-  });
-  const exited = once(child, 'exit');
+export async function startServerProcess(databaseUrl, settings, outputOptions) {
   const sent = [];
-
-  const url = await new Promise((resolve, reject) => {
-    child.on('message', (news) => (news.url ? resolve(news.url) : sent.push(news.sent)));
-    exited.then(([code]) => reject(new Error(`The server ended with code ${code}`)), reject);
-  });
-
-  return {
-    url,
-    sent,
-    pid: child.pid,
-    setClock: (now) => child.send({ now }),
-    async stop(signal = 'SIGTERM') {
-      child.kill(signal);
-      await exited;
+  const { callCommand, ...child } = await startChildProcess(
+    new URL('serverEntry.js', import.meta.url),
+    {
+      env: { ...UNSET_SERVICE_URLS, ...TEST_SETTINGS, DATABASE_URL: databaseUrl, ...settings },
+      onEvent: (item) => sent.push(item),
+      ...outputOptions,
     },
+  );
+  return {
+    ...child,
+    sent,
+    setClock: (now) => callCommand('setClock', now),
+    runSweeps: () => callCommand('runSweeps'),
   };
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { EVENTS } from '@solferd/rules/events.js';
 import WebSocket from 'ws';
 
-const PATIENCE = 10_000;
+const FRAME_TIMEOUT_MS = 10_000;
 
 /** A real socket to `/realtime`, signed in if given a token. `frames` keeps all that arrives. */
 export async function openSocket(url, token) {
@@ -22,14 +22,17 @@ export async function openSocket(url, token) {
 
   /** The data of the first frame of this type that hasn't been read yet. */
   async function next(type) {
-    const signal = AbortSignal.timeout(PATIENCE);
-    const position = () => unread.findIndex((frame) => frame.type === type);
-    while (position() < 0) {
-      await once(socket, 'message', { signal }).catch((cause) => {
-        throw new Error(`No "${type}" frame came`, { cause });
+    const signal = AbortSignal.timeout(FRAME_TIMEOUT_MS);
+    const findFrameIndex = () => unread.findIndex((frame) => frame.type === type);
+    while (findFrameIndex() < 0) {
+      const closeFailure = closed.then((code) => {
+        throw new Error(`Socket closed with code ${code}`);
+      });
+      await Promise.race([once(socket, 'message', { signal }), closeFailure]).catch((cause) => {
+        throw new Error(`No frame of type "${type}" was received`, { cause });
       });
     }
-    return unread.splice(position(), 1)[0].data;
+    return unread.splice(findFrameIndex(), 1)[0].data;
   }
 
   if (token) {

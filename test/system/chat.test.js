@@ -7,7 +7,7 @@ import sql from 'sql-template-tag';
 
 import { ask, makeResort, written } from '../support/chat.js';
 import { createClient } from '../support/client.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { startTestServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
@@ -73,7 +73,7 @@ test('a wait outlives its process, and is escalated once among several', async (
   const desk = await through(first, guide).connect();
 
   server.clock.advance(31 * MINUTE);
-  for (const child of [first, second]) child.setClock(server.clock.now());
+  for (const child of [first, second]) await child.setClock(server.clock.now());
   await desk.next(EVENTS.threadEscalated);
   await server.sweep();
 
@@ -81,7 +81,7 @@ test('a wait outlives its process, and is escalated once among several', async (
     [...first.sent, ...second.sent, ...server.outbox.items].filter(
       ({ to, subject }) => to === guide.guide.email && subject.includes('waited 30 minutes'),
     );
-  await eventually(() => assert.equal(mails().length, 1));
+  await waitUntil(() => assert.equal(mails().length, 1));
   assert.deepEqual((await guide.get('/inbox')).body.today, { promised: 1, kept: 0 });
   assert.equal(desk.frames.filter(({ type }) => type === EVENTS.threadEscalated).length, 1);
 });

@@ -5,7 +5,7 @@ import { createCardGateway } from '@solferd/server/gateways/cards.js';
 import { countBy, range } from 'es-toolkit';
 
 import { createClient } from '../support/client.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { makeExcursion, seatPurchase, STANDARD_SEAT } from '../support/extras.js';
 import { startTestServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -83,7 +83,7 @@ test("an excursion's last place is sold once, and refunded once though both proc
     range(10).map((at) => through(at, winner).post(`/excursion-bookings/${id}/cancel`)),
   );
   await Promise.all([server.sweep(), server.sweep()]);
-  await eventually(() =>
+  await waitUntil(() =>
     assert.deepEqual(
       [...gateway.cards.ledger.refunds.values()].map(({ amount }) => amount),
       [total],

@@ -10,7 +10,7 @@ import { kinds } from '@solferd/server/imports/kinds/index.js';
 import { pickBy } from 'es-toolkit';
 
 import { createClient } from '../support/client.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { createTestDatabase } from '../support/server.js';
 import { startCardGateway, startSmsServer, startSmtpServer } from '../support/services.js';
 
@@ -122,7 +122,7 @@ test('an operator goes from an empty database to a paid balance in the feed', as
     sms.requests.map(({ to }) => to),
     ['+46700000002'],
   );
-  await eventually(() =>
+  await waitUntil(() =>
     assert.match(lastMailTo('kare@example.com'), /^Subject: Reisen din er avbestilt/m),
   );
 });
