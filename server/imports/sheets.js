@@ -1,13 +1,16 @@
-import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { parse } from 'csv-parse';
+import { ensureString } from 'ensure-string';
 import { maxBy, range } from 'es-toolkit';
 import readWorkbook from 'read-excel-file/node';
 
 import { textOf } from './cells.js';
 import { importRefused } from './problems.js';
+
+// Polyfill: Node 20's TextDecoder maps Windows-1252 bytes 0x80–0x9F (€, –, ’) to control characters.
+globalThis.TextDecoder = TextDecoder;
 
 const HEADER_WITHIN = 50;
 const DELIMITERS = [';', ',', '\t', '|'];
@@ -51,8 +54,7 @@ async function* csvRows(utf8, options) {
 }
 
 async function openCsv(bytes, names) {
-  // A byte order mark overrules the encoding given here.
-  const utf8 = Buffer.from(legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252'));
+  const utf8 = Buffer.from(ensureString(bytes));
   const readings = DELIMITERS.map(async (delimiter) => {
     const top = csvRows(utf8.subarray(0, PIECE), {
       delimiter,
