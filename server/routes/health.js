@@ -18,12 +18,4 @@ export const healthRoutes = [
     file: register.contentType,
     handle: showMetrics,
   },
-  {
-    method: 'get',
-    path: '/openapi.json',
-    summary: 'This document',
-    access: 'public',
-    // Loaded late, since it is made from the table that this route is part of.
-    handle: async () => (await import('./openApi.js')).openApiDocument,
-  },
 ];

@@ -6,6 +6,7 @@ import { extrasRoutes } from './extras.js';
 import { guidebookRoutes } from './guidebook.js';
 import { healthRoutes } from './health.js';
 import { listRoutes } from './lists.js';
+import { addOpenApiRoute } from './openApi.js';
 import { operatorRoutes } from './operator.js';
 import { paymentRoutes } from './payments.js';
 import { privacyRoutes } from './privacy.js';
@@ -25,7 +26,7 @@ import { tripRoutes } from './trip.js';
  * - `version(context, call)`: an ETag, which spares `handle` when the caller has it
  * - `file`: a media type, where `handle` gives `{ name, content }`
  */
-export const routes = [
+export const routes = addOpenApiRoute([
   ...catalogueRoutes,
   ...tripRoutes,
   ...authRoutes,
@@ -40,4 +41,4 @@ export const routes = [
   ...privacyRoutes,
   ...operatorRoutes,
   ...healthRoutes,
-];
+]);

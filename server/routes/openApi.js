@@ -1,6 +1,5 @@
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
-
-import { routes } from './index.js';
+import { once } from 'es-toolkit';
 
 const json = (schema) => ({ content: { 'application/json': { schema } } });
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
@@ -39,12 +38,23 @@ function describe({ method, path, summary, access, params, query, headers, file,
   };
 }
 
-const definitions = routes.map((route) => ({ type: 'route', route: describe(route) }));
-
-export const openApiDocument = {
-  ...new OpenApiGeneratorV31(definitions).generateDocument({
+function generateDocument(routes) {
+  const definitions = routes.map((route) => ({ type: 'route', route: describe(route) }));
+  const document = new OpenApiGeneratorV31(definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Solferd', version: '1', description: 'Money is in whole øre.' },
-  }),
-  components: COMPONENTS,
-};
+  });
+  return { ...document, components: COMPONENTS };
+}
+
+/** Returns `apiRoutes` plus a route that serves the OpenAPI document for all of them. */
+export function addOpenApiRoute(apiRoutes) {
+  const openApiRoute = {
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'This document',
+    access: 'public',
+    handle: once(() => generateDocument([...apiRoutes, openApiRoute])),
+  };
+  return [...apiRoutes, openApiRoute];
+}
