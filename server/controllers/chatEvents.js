@@ -9,5 +9,12 @@ export const threadEvent = (type, { id, booking_id, destination_id }, more) => (
   data: { thread_id: id, ...more },
 });
 
+/** A repeated `ready` makes each guide's app refetch its inbox and open thread. */
+export const createGuideResyncEvent = (destinationId) => ({
+  rooms: [rooms.guides(destinationId)],
+  type: EVENTS.ready,
+  data: {},
+});
+
 export const messageEvent = ({ thread, number }) =>
   threadEvent(EVENTS.messageNew, thread, { number });

@@ -9,7 +9,7 @@ import { conflict } from '../refusal.js';
 import { messageAlert } from '../texts/chat.js';
 import { fromNow } from '../time.js';
 import { alertBookings } from './alerts.js';
-import { messageEvent } from './chatEvents.js';
+import { createGuideResyncEvent, messageEvent } from './chatEvents.js';
 import { messageFrom } from './messages.js';
 
 const JUST_LANDED = 6 * HOUR;
@@ -32,14 +32,12 @@ export const sendNotice = (context, { session, body }) =>
     const bookingIds = recipients.map(({ id }) => id);
     await lockThreadsOf(tx.db, bookingIds);
     const copies = await appendNotice(tx.db, bookingIds, notice);
-    // The guides are spared a frame for every copy.
-    await publish(
-      tx.db,
-      copies.map((copy) => ({
-        ...messageEvent(copy),
-        rooms: [rooms.booking(copy.thread.booking_id)],
-      })),
-    );
+    const travellerEvents = copies.map((copy) => ({
+      ...messageEvent(copy),
+      rooms: [rooms.booking(copy.thread.booking_id)],
+    }));
+    // Guides get one event in total, not one per copy.
+    await publish(tx.db, [...travellerEvents, createGuideResyncEvent(session.destination_id)]);
     await alertBookings(
       tx,
       copies.map(({ thread }) => thread.booking_id),

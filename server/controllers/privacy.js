@@ -1,12 +1,14 @@
 import { transact } from '../database/pool.js';
 import { touchBookings } from '../models/bookings.js';
+import { publish } from '../models/events.js';
 import {
-  deleteWritings,
+  deleteUserContent,
   eraseContacts,
   findDueErasures,
   markErasureAsked,
 } from '../models/privacy.js';
 import { recordSale } from '../models/sales.js';
+import { createGuideResyncEvent } from './chatEvents.js';
 import { endSessionsOf } from './sessions.js';
 
 const erase = (context, { booking_id, user_id }) =>
@@ -14,7 +16,8 @@ const erase = (context, { booking_id, user_id }) =>
     const { db, clock } = tx;
     await touchBookings(db, [booking_id]);
     await endSessionsOf(tx, [user_id]);
-    await deleteWritings(db, booking_id);
+    const deletedThread = await deleteUserContent(db, booking_id);
+    if (deletedThread) await publish(db, [createGuideResyncEvent(deletedThread.destination_id)]);
     await eraseContacts(db, booking_id, clock.now());
   });
 

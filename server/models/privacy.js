@@ -7,11 +7,12 @@ export const markErasureAsked = (db, userId, now) =>
     sql`update users set erasure_asked_at = ${now} where id = ${userId} and erasure_asked_at is null`,
   );
 
-export const deleteWritings = (db, bookingId) =>
-  db.run(sql`
+/** Deletes the booking's list items, tips and thread. Returns the deleted thread, if any. */
+export const deleteUserContent = (db, bookingId) =>
+  db.one(sql`
     with lists as (delete from list_items where booking_id = ${bookingId}),
     tips as (delete from tips where booking_id = ${bookingId})
-    delete from threads where booking_id = ${bookingId}`);
+    delete from threads where booking_id = ${bookingId} returning destination_id`);
 
 /** It does nothing until the trip is over. */
 export const eraseContacts = (db, bookingId, now) =>

@@ -13,6 +13,16 @@ after(() => server.stop());
 
 const history = async (traveller) => (await traveller.get('/thread/messages')).body;
 
+test("a notice makes a colleague's app refetch its open thread", async () => {
+  const resort = await makeResort(server);
+  await resort.traveller();
+  const sender = await resort.guide();
+  const colleagueSocket = await (await resort.guide()).connect();
+
+  await sender.post('/notices', written('The pool opens at nine.'));
+  assert.deepEqual(await colleagueSocket.next(EVENTS.ready), {});
+});
+
 test('a notice to 300 bookings arrives once in each, and stops no reply clock', async () => {
   const resort = await makeResort(server);
   const [waiting, guide] = [await resort.traveller(), await resort.guide()];

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 
 import { DAY, msOf } from '@solferd/rules/dates.js';
-import { CLOSE_CODES } from '@solferd/rules/events.js';
+import { CLOSE_CODES, EVENTS } from '@solferd/rules/events.js';
 import { fillList } from '@solferd/test/support/lists.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 import sql from 'sql-template-tag';
@@ -30,6 +30,14 @@ async function leaveTraces(text) {
   await fillList(server.context, traveller.booking, 'pack', [text]);
   return traveller;
 }
+
+test("deleting my data makes the guide's app refetch its inbox", async () => {
+  const traveller = await leaveTraces('a-question');
+  const guideSocket = await (await server.guide()).connect();
+
+  await traveller.delete('/my-data');
+  assert.deepEqual(await guideSocket.next(EVENTS.ready), {});
+});
 
 test('deleting my data ends every session, and takes my words and push token at once', async () => {
   const traveller = await leaveTraces('my-words');
