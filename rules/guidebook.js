@@ -7,11 +7,11 @@ export const GUIDEBOOK_FORMAT = 1;
 export const MAX_GUIDEBOOK_BYTES = 30_000_000;
 export const MANIFEST = 'manifest.json';
 
-const SECTIONS = ['beaches', 'restaurants', 'excursions', 'facts'];
+export const GUIDEBOOK_SECTIONS = ['beaches', 'restaurants', 'excursions', 'facts'];
 
 /** The sections that `hasEntries`, and Facts, which every destination has. */
 export const sectionsWhere = (hasEntries) =>
-  SECTIONS.filter((section) => section === 'facts' || hasEntries(section));
+  GUIDEBOOK_SECTIONS.filter((section) => section === 'facts' || hasEntries(section));
 
 const PICTURE_FILE = /^pictures\/\w+\.\w+$/;
 
@@ -37,7 +37,7 @@ export const guidebookManifest = z.object({
   entries: z.array(
     z.object({
       id: z.string(),
-      section: z.enum(SECTIONS),
+      section: z.enum(GUIDEBOOK_SECTIONS),
       title: z.string(),
       text: z.string(),
       photo_url: maybeText,

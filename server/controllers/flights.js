@@ -13,23 +13,28 @@ import {
 } from '../models/flights.js';
 import { flightNotice } from '../texts/travel.js';
 import { sendAlerts } from './alerts.js';
+import { cancelLostSeats } from './extras.js';
 
 const idOf = ({ id }) => id;
 
 const flightsById = async (db, ids) => keyBy(await lockFlights(db, ids), idOf);
 
+export const createFlightAlert = (bookingId, changeType, flight) => ({
+  booking_id: bookingId,
+  topic: 'travel',
+  path: '/flights',
+  text: (language) => flightNotice(changeType, flight, language),
+});
+
 async function alertPassengers(tx, before, after) {
   const now = tx.clock.now();
-  const newsOf = (id) => before[id] && flightNews(before[id], after[id], now);
-  const followers = await findFlightFollowers(tx.db, Object.keys(after).filter(newsOf), now);
+  const getChangeType = (id) => before[id] && flightNews(before[id], after[id], now);
+  const followers = await findFlightFollowers(tx.db, Object.keys(after).filter(getChangeType), now);
   await sendAlerts(
     tx,
-    followers.map(({ booking_id, flight_id }) => ({
-      booking_id,
-      topic: 'travel',
-      path: '/flights',
-      text: (language) => flightNotice(newsOf(flight_id), after[flight_id], language),
-    })),
+    followers.map(({ booking_id, flight_id }) =>
+      createFlightAlert(booking_id, getChangeType(flight_id), after[flight_id]),
+    ),
   );
 }
 
@@ -49,13 +54,17 @@ export async function saveFlights(tx, records) {
   const before = await flightsById(tx.db, records.map(idOf));
   const flights = records.map((flight) => {
     const stored = before[flight.id];
-    const moved = stored && msOf(stored.scheduled_dep) !== msOf(flight.scheduled_dep);
+    const isRescheduled = stored && msOf(stored.scheduled_dep) !== msOf(flight.scheduled_dep);
+    const { seat_layout_id = stored?.seat_layout_id ?? null } = flight;
     return {
       ...flight,
-      rescheduled_at: moved ? flight.updated_at : (stored?.rescheduled_at ?? null),
+      seat_layout_id,
+      rescheduled_at: isRescheduled ? flight.updated_at : (stored?.rescheduled_at ?? null),
     };
   });
-  return followChanges(tx, before, await upsertFlights(tx.db, flights));
+  const changedIds = await followChanges(tx, before, await upsertFlights(tx.db, flights));
+  await cancelLostSeats(tx, changedIds);
+  return changedIds;
 }
 
 export async function saveFlightStatus(tx, records) {

@@ -2,11 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { addDays } from '@solferd/rules/dates.js';
 import { FIRST_APP_BOOKING_NUMBER } from '@solferd/rules/limits.js';
-import { omit, partition, pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import { retimeBookings, touchBookings } from '../models/bookings.js';
 import { idFor } from '../models/ids.js';
-import { deleteRows } from '../models/imports.js';
 import {
   deleteChallengesOf,
   findStoredBookings,
@@ -15,13 +14,13 @@ import {
 } from '../models/outsideBookings.js';
 import { upsertRows } from '../models/rows.js';
 import { cancelBookings } from './cancellations.js';
-import { cancelExtrasOnLegs } from './extras.js';
+import { cancelOutingsOutsideTrips } from './extras.js';
+import { FLIGHT_COLUMNS, saveFlightLegs } from './flightLegs.js';
 import { endSessionsOf } from './sessions.js';
 import { returnStock } from './stock.js';
 
 const CONTACTS = ['contact_email', 'contact_phone'];
 const USER_FIELDS = [...CONTACTS, 'language'];
-const FLIGHTS = { out: 'out_flight_id', home: 'home_flight_id' };
 // The wizard settled these, and a reservation system needn't know them.
 const KEPT_FROM_APP = ['title', 'room_type', 'start_time', 'deposit_amount', 'language'];
 
@@ -46,7 +45,7 @@ function merged(record, stored, { BALANCE_DUE_DAYS }) {
   booking.user_id = stored?.user_id ?? idFor('users', record.id);
   if (isFromApp(record)) for (const name of KEPT_FROM_APP) booking[name] ??= stored[name];
   if (stored?.contacts_erased) Object.assign(booking, pick(stored, USER_FIELDS));
-  for (const name of Object.values(FLIGHTS)) {
+  for (const name of Object.values(FLIGHT_COLUMNS)) {
     if (record[name] === undefined) booking[name] = stored?.[name] ?? null;
   }
   if (stored?.cancelled) booking.cancelled = true;
@@ -61,34 +60,6 @@ const each = (name, changes) => changes.map(({ booking }) => booking[name]);
 const differs = ({ booking, stored }, names) =>
   names.some((name) => !isDeepStrictEqual(booking[name], stored?.[name] ?? null));
 
-async function saveLegs(tx, changes) {
-  const legs = Object.entries(FLIGHTS).flatMap(([direction, name]) =>
-    changes
-      .filter((change) => differs(change, [name]))
-      .map(({ booking, stored }) => ({
-        id: idFor('flight_legs', booking.id, direction),
-        booking_id: booking.id,
-        direction,
-        flight_id: booking[name],
-        existed: Boolean(stored?.[name]),
-      })),
-  );
-  const vacated = legs.filter((leg) => leg.existed).map(({ id }) => id);
-  if (vacated.length > 0) await cancelExtrasOnLegs(tx, vacated);
-
-  const [kept, removed] = partition(legs, (leg) => leg.flight_id);
-  await deleteRows(
-    tx.db,
-    'flight_legs',
-    removed.map(({ id }) => id),
-  );
-  await upsertRows(
-    tx.db,
-    'flight_legs',
-    kept.map((leg) => omit(leg, ['existed'])),
-  );
-}
-
 const holderOf = ({ booking }) => ({
   id: booking.user_id,
   role: 'traveller',
@@ -96,7 +67,7 @@ const holderOf = ({ booking }) => ({
 });
 
 function rowOf({ booking }) {
-  const { end_date, ...row } = omit(booking, [...USER_FIELDS, ...Object.values(FLIGHTS)]);
+  const { end_date, ...row } = omit(booking, [...USER_FIELDS, ...Object.values(FLIGHT_COLUMNS)]);
   return { ...row, planned_end_date: end_date };
 }
 
@@ -138,8 +109,9 @@ export async function saveBookings(tx, records, reject) {
   await upsertHolders(tx.db, changes.map(holderOf));
   if (updates.length > 0) await followUp(tx, updates);
   await upsertRows(tx.db, 'bookings', changes.map(rowOf));
-  await saveLegs(tx, changes);
+  await saveFlightLegs(tx, changes);
   const ids = each('id', changes);
   await retimeBookings(tx.db, ids);
+  await cancelOutingsOutsideTrips(tx, each('id', updates));
   return ids;
 }

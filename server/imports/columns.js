@@ -60,6 +60,13 @@ export const optional = (column, fallback = null) => ({
   schema: column.schema.nullish().transform((value) => value ?? fallback),
 });
 
+/** Like `optional`, but an omitted column parses to undefined, so that `save` can keep the stored value. */
+export const keepIfOmitted = (column) => ({
+  ...column,
+  optional: true,
+  schema: column.schema.nullish(),
+});
+
 /**
  * Adds a rule that spans columns. `fault(record, related)` answers a cause if the rule is broken.
  * `related` has, by column, the rows that the references name. A value in error is undefined.

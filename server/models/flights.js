@@ -3,13 +3,23 @@ import sql from 'sql-template-tag';
 import { followsTrip } from './audience.js';
 import { asRowsOf, upsertRows } from './rows.js';
 
-/** Two imports of one flight take turns, so that only one of them sees it change. */
-export const lockFlights = (db, ids) =>
-  db.all(sql`
-    select f.id, f.flight_no, f.status, f.gate, f.scheduled_dep, f.rescheduled_at, f.latest_dep,
-      f.latest_arr, origin.city as from_city, origin.time_zone as from_zone
-    from flights f join airports origin on origin.iata = f.from_iata
-    where f.id = any(${ids}) order by f.id for no key update of f`);
+const selectFlights = (ids) => sql`
+  select f.id, f.flight_no, f.status, f.gate, f.scheduled_dep, f.rescheduled_at, f.latest_dep,
+    f.latest_arr, f.seat_layout_id, origin.city as from_city, origin.time_zone as from_zone
+  from flights f join airports origin on origin.iata = f.from_iata
+  where f.id = any(${ids}) order by f.id`;
+
+export const findFlights = (db, ids) => db.all(selectFlights(ids));
+
+/** The row lock serialises imports of one flight, so that only one of them detects a change. */
+export const lockFlights = (db, ids) => db.all(sql`${selectFlights(ids)} for no key update of f`);
+
+export async function findFlightIdsByLayout(db, layoutIds) {
+  const flights = await db.all(
+    sql`select id from flights where seat_layout_id = any(${layoutIds})`,
+  );
+  return flights.map(({ id }) => id);
+}
 
 /** Passes over rows that are older than what is stored, and answers the ids that changed. */
 export const upsertFlights = (db, records) =>
@@ -47,7 +57,12 @@ export const lockBookingsOnFlights = (db, flightIds) =>
     where l.flight_id = any(${flightIds}) and not b.cancelled
     order by b.id for no key update of b`);
 
+const selectFollowedLegs = (now) => sql`
+  select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
+  where ${followsTrip(now)}`;
+
 export const findFlightFollowers = (db, flightIds, now) =>
-  db.all(sql`
-    select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
-    where l.flight_id = any(${flightIds}) and ${followsTrip(now)}`);
+  db.all(sql`${selectFollowedLegs(now)} and l.flight_id = any(${flightIds})`);
+
+export const findFollowedLegs = (db, legIds, now) =>
+  db.all(sql`${selectFollowedLegs(now)} and l.id = any(${legIds})`);

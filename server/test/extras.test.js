@@ -13,9 +13,6 @@ import {
 import { startTestServer } from '@solferd/test/support/server.js';
 import { pick } from 'es-toolkit';
 
-import { cancelLostSeats, cancelOutingsOutsideTrips } from '../controllers/extras.js';
-import { transact } from '../database/pool.js';
-import { idFor } from '../models/ids.js';
 import { refundsOf, salesOf, tripOf, waitAtBank } from './support/ledger.js';
 
 let server;
@@ -30,6 +27,9 @@ const toffee = (leg) => goodsPurchase(leg, { 'test-toffee': 1 });
 
 const change = ({ id: _id, ...booking }, changes) =>
   server.import('bookings', [{ ...booking, ...changes }]);
+
+const getSchedule = (leg) =>
+  pick(leg, ['flight_no', 'from_iata', 'to_iata', 'scheduled_dep', 'scheduled_arr', 'updated_at']);
 
 async function payEach(traveller, purchases) {
   const payments = [];
@@ -106,7 +106,6 @@ test('a trip that is moved is refunded the excursions that fall outside it', asy
   const paid = await payEach(traveller, [purchase(1, dates[0].date), purchase(2, dates[1].date)]);
 
   await change(booking, { start_date: addDays(booking.start_date, 2) });
-  await transact(server.context, (tx) => cancelOutingsOutsideTrips(tx, [booking.id]));
   assert.deepEqual(await refunded(paid), [59_000]);
 });
 
@@ -126,16 +125,34 @@ test('a smaller aircraft refunds the seats that it lacks, or that lose their leg
     [leg] = traveller.trip.legs;
   }
 
-  const schedule = pick(leg, [
-    'flight_no',
-    'from_iata',
-    'to_iata',
-    'scheduled_dep',
-    'scheduled_arr',
-    'updated_at',
-  ]);
-  await server.import('flights', [{ ...schedule, ref: out_flight, seat_layout: 'narrow' }]);
-  await transact(server.context, (tx) => cancelLostSeats(tx, [idFor('flights', out_flight)]));
+  await server.import('flights', [{ ...getSchedule(leg), ref: out_flight, seat_layout: 'narrow' }]);
   assert.deepEqual(await refunded(paid.slice(0, 1)), []);
   assert.deepEqual(await refunded(paid), [24_900, 69_900]);
+});
+
+test('a flight imported without the seat_layout column keeps its sold seats', async () => {
+  const traveller = await server.traveller();
+  const { trip, booking } = traveller;
+  await payEach(traveller, [seatPurchase(trip, ['12A'])]);
+
+  await server.import('flights', [{ ...getSchedule(trip.legs[0]), ref: booking.out_flight }]);
+  const [leg] = (await tripOf(traveller)).legs;
+  assert.equal(leg.seats[0].code, '12A');
+});
+
+test('removing a row from a seat layout refunds the seats sold in it', async () => {
+  const layout = {
+    ref: 'refitted',
+    aircraft: 'Airbus A320',
+    letters: 'ABC DEF',
+    row_count: 30,
+    standard_price: STANDARD_SEAT,
+    legroom_price: LEGROOM_SEAT,
+  };
+  await server.import('seat-layouts', [layout]);
+  const traveller = await server.traveller({ seat_layout: layout.ref });
+  const payments = await payEach(traveller, [seatPurchase(traveller.trip, ['30A'])]);
+
+  await server.import('seat-layouts', [{ ...layout, row_count: 29 }]);
+  assert.deepEqual(await refunded(payments), [STANDARD_SEAT]);
 });

@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { MINUTE, msOf } from '@solferd/rules/dates.js';
 import { EVENTS } from '@solferd/rules/events.js';
 import { startTestServer } from '@solferd/test/support/server.js';
+import { omit } from 'es-toolkit';
 
 import { alertBookings } from '../controllers/alerts.js';
 
@@ -56,6 +57,8 @@ async function passenger(options) {
           ...columns,
         },
       ]),
+    updateBooking: (columns) =>
+      server.import('bookings', [{ ...omit(client.booking, ['id']), ...columns }]),
     leg: async () => (await client.get('/trip')).body.legs[0],
 
     /** The alerts since the last call. They arrive in order, so a marker shows where they end. */
@@ -107,6 +110,20 @@ test('gates and cancellations are news; boarding, take-off and repeats are not',
     'SF 612 is cancelled',
     'SF 612 is flying after all',
     'New gate for SF 612: E2',
+  ]);
+});
+
+test('moving a booking to another flight alerts its traveller', async () => {
+  const traveller = await passenger();
+  const { out_flight } = await server.makeBooking({ departs_in_min: DAY + 120 });
+  await traveller.updateBooking({ out_flight });
+
+  const alertTexts = (await traveller.alerts()).map(({ texts }) => texts.en);
+  assert.deepEqual(alertTexts, [
+    {
+      title: 'You have been moved to flight SF 612',
+      body: 'It leaves Oslo on 6 February at 09:00.',
+    },
   ]);
 });
 

@@ -8,6 +8,7 @@ const TEXTS = {
     flight: {
       cancelled: ({ flight_no }) => `${flight_no} is cancelled`,
       reinstated: ({ flight_no }) => `${flight_no} is flying after all`,
+      rebooked: ({ flight_no }) => `You have been moved to flight ${flight_no}`,
       time: ({ flight_no }) => `New departure time for ${flight_no}`,
       gate: ({ flight_no, gate }) => `${flight_no} leaves from gate ${gate}`,
       newGate: ({ flight_no, gate }) => `New gate for ${flight_no}: ${gate}`,
@@ -27,6 +28,7 @@ const TEXTS = {
     flight: {
       cancelled: ({ flight_no }) => `${flight_no} er innstilt`,
       reinstated: ({ flight_no }) => `${flight_no} går likevel`,
+      rebooked: ({ flight_no }) => `Du er booket om til ${flight_no}`,
       time: ({ flight_no }) => `Ny avgangstid for ${flight_no}`,
       gate: ({ flight_no, gate }) => `${flight_no} går fra utgang ${gate}`,
       newGate: ({ flight_no, gate }) => `Ny utgang for ${flight_no}: ${gate}`,

@@ -11,11 +11,8 @@ import * as column from '../columns.js';
 
 const { bilingual, checked, date, flag, money, oneOf, optional, reference, text } = column;
 
-// Removing a flight refunds its seats, so it takes a null: a column that is left out stays undefined.
-const flight = (as) => ({
-  ...optional(reference('flights', as)),
-  schema: column.ref.schema.nullish(),
-});
+// Removing a flight refunds its seats, so it requires an explicit null.
+const createFlightColumn = (storedName) => column.keepIfOmitted(reference('flights', storedName));
 
 export const bookingKinds = {
   bookings: {
@@ -34,9 +31,9 @@ export const bookingKinds = {
         ({ start_date, end_date }) => end_date < start_date && 'the trip ends before it starts',
       ),
       start_time: optional(column.time),
-      out_flight: flight('out_flight_id'),
+      out_flight: createFlightColumn('out_flight_id'),
       home_flight: checked(
-        flight('home_flight_id'),
+        createFlightColumn('home_flight_id'),
         (_booking, { out_flight, home_flight }) =>
           home_flight.scheduled_dep < out_flight?.scheduled_dep &&
           'the flight home leaves before the flight out',

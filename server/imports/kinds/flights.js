@@ -1,6 +1,8 @@
 import { msOf } from '@solferd/rules/dates.js';
 
+import { cancelLostSeats } from '../../controllers/extras.js';
 import { saveFlights, saveFlightStatus } from '../../controllers/flights.js';
+import { findFlightIdsByLayout } from '../../models/flights.js';
 import * as column from '../columns.js';
 
 const { checked, instantIn, optional, text } = column;
@@ -24,6 +26,9 @@ export const flightKinds = {
       standard_price: column.money,
       legroom_price: column.money,
     },
+    async after(tx, layoutIds) {
+      await cancelLostSeats(tx, await findFlightIdsByLayout(tx.db, layoutIds));
+    },
   },
 
   flights: {
@@ -38,7 +43,8 @@ export const flightKinds = {
         instantIn(({ to_iata }) => to_iata?.time_zone),
         (flight) => arrivalFault(flight.scheduled_dep, flight.scheduled_arr),
       ),
-      seat_layout: optional(column.reference('seat_layouts', 'seat_layout_id')),
+      // Removing the layout refunds all sold seats, so it requires an explicit null.
+      seat_layout: column.keepIfOmitted(column.reference('seat_layouts', 'seat_layout_id')),
       updated_at: column.instant,
     },
     save: saveFlights,

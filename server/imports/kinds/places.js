@@ -1,3 +1,6 @@
+import { GUIDEBOOK_SECTIONS } from '@solferd/rules/guidebook.js';
+import { MAX_SIGNATURE_LENGTH, TIP_CATEGORIES } from '@solferd/rules/tips.js';
+
 import { refreshSearchWords } from '../../controllers/search/entries.js';
 import { retimeBookings, touchBookings, touchContent } from '../../models/bookings.js';
 import { findBookingsToRetime } from '../../models/outsideBookings.js';
@@ -67,7 +70,7 @@ export const placeKinds = {
     columns: {
       ref: column.ref,
       destination: column.destination,
-      section: column.oneOf('beaches', 'restaurants', 'excursions', 'facts'),
+      section: column.oneOf(...GUIDEBOOK_SECTIONS),
       position: optional(column.integer(0, 10_000), 0),
       ...bilingual('title', text()),
       ...bilingual('text', column.prose),
@@ -80,8 +83,8 @@ export const placeKinds = {
     columns: {
       ref: column.ref,
       destination: column.destination,
-      category: column.oneOf('excursion', 'restaurant', 'beach', 'general'),
-      author_label: text(60),
+      category: column.oneOf(...TIP_CATEGORIES),
+      author_label: text(MAX_SIGNATURE_LENGTH),
       ...bilingual('text', column.prose),
       created_at: column.instant,
     },
