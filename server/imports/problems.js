@@ -60,10 +60,18 @@ const EXPECTED = {
 
 const UNITS = { string: ' characters', array: ' items' };
 
+const isBlank = (value) => isNil(value) || (typeof value === 'string' && value.trim() === '');
+
+// Arrays and objects are not serialized: deep nesting overflows JSON.stringify's stack.
+function describeValue(value) {
+  if (Array.isArray(value)) return 'a list';
+  return typeof value === 'object' ? 'an object' : quoted(value);
+}
+
 /** A schema's issue with a value, in plain words. */
 export function causeOf(issue, column, given) {
   const value = issue.path.length > 0 ? given[issue.path[0]] : given;
-  if (isNil(value) || value.trim?.() === '') return 'a value is missing';
+  if (isBlank(value)) return 'a value is missing';
   if (issue.code === 'too_big' || issue.code === 'too_small') {
     const limit = issue.maximum ?? issue.minimum;
     const size = column.cell === 'money' ? formatMoney(limit, 'en') : limit;
@@ -73,7 +81,7 @@ export function causeOf(issue, column, given) {
   const expected = issue.values
     ? `one of ${issue.values.join(', ')}`
     : (EXPECTED[issue.message] ?? EXPECTED[issue.expected] ?? 'in the form that the column takes');
-  return `${quoted(value)} is not ${expected}`;
+  return `${describeValue(value)} is not ${expected}`;
 }
 
 const DATABASE_CAUSES = {

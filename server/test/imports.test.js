@@ -67,6 +67,14 @@ test('a row that only the database refuses is found, and undoes the batches befo
   assert.equal((await withdraw('hotel-activities', [{ ref: 'a0' }])).changed, 0);
 });
 
+test('an object or a deeply nested array in a text column is rejected by its type', async () => {
+  const nestedArray = JSON.parse('['.repeat(20_000) + ']'.repeat(20_000));
+  assert.deepEqual(await refused('themes', [{ ref: { trim: 1 }, name_nb: nestedArray }]), [
+    'Row 1, ref: an object is not text.',
+    'Row 1, name_nb: a list is not text.',
+  ]);
+});
+
 test('the check stops at 100 problems, and says so', async () => {
   const problems = await refused(
     'themes',
