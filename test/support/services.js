@@ -1,6 +1,7 @@
 // Local servers that speak the outside services' protocols, for the real gateway clients to call.
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { callbackify } from 'node:util';
 
 import { createCardProcessor } from '@solferd/dev/standIns/cards.js';
 import express from 'express';
@@ -17,13 +18,12 @@ export async function startSmtpServer() {
     closeTimeout: 100,
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith('refused@') ? new Error(`No mailbox ${address}`) : null),
-    async onData(stream, { envelope }, done) {
+    onData: callbackify(async (stream, { envelope }) => {
       mails.push({
         recipients: envelope.rcptTo.map(({ address }) => address),
         raw: await text(stream),
       });
-      done();
-    },
+    }),
   });
   // A sender that is killed resets its connection.
   smtp.on('error', () => {});
@@ -82,7 +82,9 @@ export async function startCardGateway(interfere = (_request, _response, next) =
       .put(
         '/refunds/:reference',
         answer((reference, body) => cards.refund({ ...body, reference })),
-      ),
+      )
+      // The processor throws for the test card that times out.
+      .use((_error, _request, response, _next) => response.sendStatus(504)),
   );
   return { cards, close, settings: { CARD_GATEWAY_URL: url, CARD_GATEWAY_KEY: key } };
 }
