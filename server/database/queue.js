@@ -31,20 +31,19 @@ export async function openQueue(db, log) {
   const stopper = new AbortController();
   const workers = [];
 
-  // One failed delivery must not fail, and so repeat, the rest of its batch.
-  async function deliverBatch(name, deliver) {
-    const attempt = ({ id, data }) =>
-      deliver(data).catch((error) => {
+  // Each job is settled on its own: by the end of its batch, another process may be retrying it.
+  const deliverJob = (name, deliver, { id, data }) =>
+    deliver(data).then(
+      () => boss.complete(name, id),
+      (error) => {
         log.warn({ err: error, queue: name }, 'delivery failed');
         return boss.fail(name, id, { message: error.message });
-      });
+      },
+    );
+
+  async function deliverBatch(name, deliver) {
     const jobs = await boss.fetch(name, { batchSize: BATCH_SIZE });
-    await Promise.all(jobs.map(attempt));
-    if (jobs.length > 0)
-      await boss.complete(
-        name,
-        jobs.map(({ id }) => id),
-      );
+    await Promise.all(jobs.map((job) => deliverJob(name, deliver, job).catch(warn)));
     return jobs.length;
   }
 
