@@ -1,7 +1,12 @@
-// Draws the app's icons from its mark, a low sun over a wave: node dev/art/brand.js
-import { fileURLToPath } from 'node:url';
+// Generates the icons and the sign-in picture in mobile/assets. Usage: node dev/art/brand.js
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import sharp from 'sharp';
+
+import { mediaBytes, posterUrl } from './index.js';
+
+const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../mobile/assets');
 
 const [NAVY, ORANGE, GOLD, WHITE] = ['#173B6C', '#F28C28', '#E7C37B', '#FFFFFF'];
 
@@ -28,5 +33,8 @@ for (const [name, { size, margin, ground, ...colours }] of Object.entries(ICONS)
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${box}">${mark(colours)}</svg>`;
   await sharp(Buffer.from(svg))
     .flatten(ground ? { background: ground } : false)
-    .toFile(fileURLToPath(new URL(`../../mobile/assets/${name}.png`, import.meta.url)));
+    .toFile(join(OUTPUT_DIRECTORY, `${name}.png`));
 }
+
+const welcomePicture = await mediaBytes(posterUrl('beach', 'asian', 5));
+await writeFile(join(OUTPUT_DIRECTORY, 'welcome.jpg'), welcomePicture);

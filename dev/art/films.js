@@ -9,7 +9,7 @@ import { series } from './svg.js';
 
 const [SECONDS, FRAME_RATE] = [7, 24];
 const TAKES = {
-  beach: ['tropical', 4],
+  beach: ['asian', 4],
   pool: ['mediterranean', 11],
   ship: ['mediterranean', 3],
   city: ['continental', 3],
