@@ -86,7 +86,7 @@ test("a delay alerts everyone on the flight once, in the airport's time", async 
   assert.equal(alert.path, '/flights');
   assert.deepEqual(alert.texts.nb, {
     title: 'Ny avgangstid for SF 612',
-    body: 'Flyet går fra Oslo 6. februar kl. 08:35. Utgang D4.',
+    body: 'Flyet går fra Oslo 6. februar kl. 08:35. Gate D4.',
   });
   assert.deepEqual(await titles(second), ['New departure time for SF 612']);
   assert.deepEqual(await titles(other), []);

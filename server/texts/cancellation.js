@@ -5,15 +5,16 @@ import { letter } from './letter.js';
 const TEXTS = {
   en: {
     title: 'Your trip is cancelled',
-    body: (number, place, date) => `Booking ${number}, to ${place} on ${date}, has been cancelled.`,
-    money:
-      'What you have paid for the trip is settled by our terms of travel. Contact us if you did not expect this.',
+    body: (number, place, date) =>
+      `Your trip to ${place} on ${date} (booking ${number}) has been cancelled.`,
+    money: 'Any refund follows our terms of travel. Contact us if you did not expect this.',
   },
   nb: {
     title: 'Reisen din er avbestilt',
-    body: (number, place, date) => `Bestilling ${number}, til ${place} ${date}, er avbestilt.`,
+    body: (number, place, date) =>
+      `Reisen til ${place} ${date} (bestilling ${number}) er avbestilt.`,
     money:
-      'Det du har betalt for reisen, gjøres opp etter reisevilkårene våre. Ta kontakt med oss hvis dette kom uventet.',
+      'Eventuell tilbakebetaling følger reisevilkårene våre. Ta kontakt med oss hvis dette kom uventet.',
   },
 };
 

@@ -10,7 +10,7 @@ const TEXTS = {
     notice: (name) => `Notice from ${name}`,
     overdue: (name) => `${name} has waited 30 minutes`,
     answerNow: 'Nobody has answered yet. Open the inbox in the Solferd app and reply now.',
-    noGuides: 'Nobody has answered yet, and this destination has no guide who can.',
+    noGuides: 'Nobody has answered yet, and no guide is assigned to this destination.',
     destination: 'Destination',
     booking: 'Booking number',
     hotel: 'Hotel',

@@ -9,13 +9,13 @@ const toDo = ({ type, flies, abroad, nights, child, infant }) => [
   [true, 'Download the destination guide', 'Last ned reiseguiden'],
   [type === 'flight', 'Arrange somewhere to stay', 'Ordne overnatting'],
   [type === 'hotel', 'Plan the journey to the hotel', 'Planlegg reisen til hotellet'],
-  [type === 'cruise', 'Find the quay and the boarding time', 'Finn kai og tid for ombordstigning'],
-  [flies, 'Plan the way to the airport', 'Planlegg turen til flyplassen'],
+  [type === 'cruise', 'Find the quay and the boarding time', 'Sjekk hvor og når du går om bord'],
+  [flies, 'Plan how to get to the airport', 'Planlegg turen til flyplassen'],
   [flies, 'Weigh and label the bags', 'Vei og merk bagasjen'],
-  [infant && type !== 'flight', 'Ask for a cot', 'Be om sprinkelseng'],
+  [infant && type !== 'flight', 'Ask for a cot', 'Be om barneseng'],
   [child, 'Download films and audiobooks', 'Last ned filmer og lydbøker'],
-  [nights >= WEEK, 'Find someone for the post and plants', 'Få noen til å ta post og planter'],
-  [true, 'Empty the fridge and the bins', 'Tøm kjøleskapet og søpla'],
+  [nights >= WEEK, 'Find someone for the post and plants', 'Be noen hente post og vanne blomster'],
+  [true, 'Empty the fridge and the bins', 'Tøm kjøleskapet og ta ut søpla'],
 ];
 
 function toPack({ type, flies, abroad, nights, climate, child, infant }) {
@@ -38,7 +38,7 @@ function toPack({ type, flies, abroad, nights, climate, child, infant }) {
     [climate === 'cold', 'Warm coat, hat and mittens', 'Varm jakke, lue og votter'],
     [flies, 'Headphones for the flight', 'Hodetelefoner til flyturen'],
     [type === 'cruise', 'Something smart for dinner', 'Pent antrekk til middagen'],
-    [type === 'cruise', 'Seasickness tablets', 'Sjøsyketabletter'],
+    [type === 'cruise', 'Seasickness tablets', 'Reisesyketabletter'],
     [child, 'Cuddly toy and travel games', 'Kosedyr og reisespill'],
     [child && climate === 'warm', 'Armbands and UV suit', 'Armringer og UV-drakt'],
     [infant, 'Nappies and wet wipes', 'Bleier og våtservietter'],

@@ -30,15 +30,15 @@ const TEXTS = {
       reinstated: ({ flight_no }) => `${flight_no} går likevel`,
       rebooked: ({ flight_no }) => `Du er booket om til ${flight_no}`,
       time: ({ flight_no }) => `Ny avgangstid for ${flight_no}`,
-      gate: ({ flight_no, gate }) => `${flight_no} går fra utgang ${gate}`,
-      newGate: ({ flight_no, gate }) => `Ny utgang for ${flight_no}: ${gate}`,
+      gate: ({ flight_no, gate }) => `${flight_no} går fra gate ${gate}`,
+      newGate: ({ flight_no, gate }) => `Ny gate for ${flight_no}: ${gate}`,
     },
     transfer: { out: 'Nytt om hentingen ved ankomst', home: 'Nytt om hentingen ved hjemreise' },
     when: (date, time) => `${date} kl. ${time}`,
     leaves: (city, when) => `Flyet går fra ${city} ${when}.`,
     wasToLeave: (city, when) =>
       `Flyet skulle gått fra ${city} ${when}. Spør guiden om hva som skjer videre.`,
-    gate: (gate) => `Utgang ${gate}.`,
+    gate: (gate) => `Gate ${gate}.`,
     pickup: (when, place) => `Vi henter deg ${when}. Sted: ${place}`,
   },
 };
