@@ -13,13 +13,16 @@ export function FlightsTile() {
   const leg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
   const times = legTimes(leg, zones);
   const flag = FLAGS[leg.status];
-  const where = leg.gate ? t('flights.atGate', { gate: leg.gate }) : date(times.date, 'short');
+  const gateOrDate = leg.gate
+    ? t('flights.atGate', { gate: leg.gate })
+    : date(times.date, 'shortHeading');
+  const detail = flag ? t(`flights.status.${leg.status}`) : gateOrDate;
 
   return (
     <TripTile
       icon="airplane"
       title={t('flights.title')}
-      fact={facts(leg.flight_no, times.departs, flag ? t(`flights.status.${leg.status}`) : where)}
+      fact={`${facts(leg.flight_no, times.departs)}\n${detail}`}
       flag={flag}
       href="/flights"
     />

@@ -1,20 +1,27 @@
-import { shallowEqual } from 'react-redux';
+import { LISTS } from '@solferd/rules/lists.js';
 
 import { usePocket } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
 import { selectItems, tally } from '../../store/lists/slice';
 import { TripTile } from '../trip/TripTile';
 
+function describeProgress(items, t) {
+  if (items.length === 0) return t('lists.start');
+  if (items.every(({ done }) => done)) return t('lists.ready');
+  return LISTS.flatMap((list) => {
+    const counts = tally(items.filter((item) => item.list === list));
+    return counts.total > 0 ? t(`lists.progress.${list}`, counts) : [];
+  }).join('\n');
+}
+
 export function ListsTile() {
   const { t } = useWords();
-  const { done, total } = usePocket((pocket) => tally(selectItems(pocket)), shallowEqual);
-  const progress = done === total ? t('lists.ready') : t('lists.progress.both', { done, total });
+  const items = usePocket(selectItems);
   return (
     <TripTile
       icon="clipboard-check-outline"
-      tone="navy"
       title={t('lists.name.check')}
-      fact={total > 0 ? progress : t('lists.start')}
+      fact={describeProgress(items, t)}
       href="/lists"
     />
   );

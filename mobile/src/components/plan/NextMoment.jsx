@@ -9,7 +9,7 @@ import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { MOMENT_LOOKS } from './looks';
-import { nearDay } from './nearDay';
+import { formatRelativeDay } from './formatRelativeDay';
 
 export function NextMoment() {
   const words = useWords();
@@ -18,14 +18,14 @@ export function NextMoment() {
 
   const { t, date } = words;
   const { title } = momentText(next, words);
-  const day = nearDay(next.date, today, t) ?? date(next.date, 'short');
+  const day = formatRelativeDay(next.date, today, t) ?? date(next.date, 'short');
   const when = (next.date === today && next.time) || day;
 
   return (
     <Tap
       role="link"
       aria-label={t('plan.nextUp', { title, when })}
-      onPress={() => router.push(next.path)}
+      onPress={() => router.navigate(next.path)}
       style={styles.line}>
       <Icon name={MOMENT_LOOKS[next.kind].icon} size={18} color="gold" />
       <Text grow variant="label" color="onNavy" numberOfLines={1}>

@@ -6,20 +6,20 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { nearDay } from './nearDay';
+import { formatRelativeDay } from './formatRelativeDay';
 import { PlanEntry } from './PlanEntry';
 
 export function PlanDay({ day, today, nextId }) {
   const { t, date } = useWords();
-  const near = nearDay(day.date, today, t);
+  const relativeDay = formatRelativeDay(day.date, today, t);
   const name = date(day.date, 'heading');
 
   return (
     <Column role="group" aria-label={name} gap="sm">
       <Column gap="none">
-        {near && (
+        {relativeDay && (
           <Text variant="overline" color="orangeText">
-            {near}
+            {relativeDay}
           </Text>
         )}
         <Text variant="heading" role="heading" aria-level={2}>

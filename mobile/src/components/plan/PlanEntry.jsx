@@ -47,7 +47,7 @@ export function PlanEntry({ entry, next, last }) {
       </Row>
     </Row>
   );
-  return leadsOn ? <Tap onPress={() => router.push(entry.path)}>{content}</Tap> : content;
+  return leadsOn ? <Tap onPress={() => router.navigate(entry.path)}>{content}</Tap> : content;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { useBookingStatus } from '../../hooks/useBookingStatus';
 import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
-import { Card } from '../Card';
 import { LinkRow } from '../LinkRow';
 import { CATEGORY_LOOKS } from './categories';
 
@@ -13,13 +12,11 @@ export function TipsLink() {
   const { booking, destination } = useTrip();
   const mayWrite = mayWriteTips(useBookingStatus(booking));
   return (
-    <Card>
-      <LinkRow
-        {...CATEGORY_LOOKS.general}
-        title={t('tips.title')}
-        detail={t(mayWrite ? 'tips.readAndShare' : 'tips.read')}
-        onPress={() => router.push(`/tips/${destination.id}`)}
-      />
-    </Card>
+    <LinkRow
+      {...CATEGORY_LOOKS.general}
+      title={t('tips.title')}
+      detail={t(mayWrite ? 'tips.readAndShare' : 'tips.read')}
+      onPress={() => router.navigate(`/tips/${destination.id}`)}
+    />
   );
 }

@@ -1,10 +1,15 @@
 import { minutesUntil, splitMinutes } from '@solferd/rules/countdown.js';
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useMinute } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
+import { typography } from '../../theme';
 import { Column } from '../Layout';
 import { Text } from '../Text';
+
+// Shared by figures and units, so that large text keeps their proportions.
+const MAX_SCALE = 1.2;
 
 export function Countdown({ to, label }) {
   const { t } = useWords();
@@ -18,14 +23,30 @@ export function Countdown({ to, label }) {
       <Text variant="overline" color="gold">
         {label}
       </Text>
-      <Text role="timer" aria-label={spoken} variant="figure" color="onNavy">
+      <Text
+        role="timer"
+        aria-label={spoken}
+        variant="figure"
+        color="onNavy"
+        maxFontSizeMultiplier={MAX_SCALE}>
         {parts.map(([unit, count]) => (
           <Fragment key={unit}>
             {unit === 'minutes' ? String(count).padStart(2, '0') : count}
-            <Text variant="heading" color="mutedOnNavy">{`\u00a0${t(`units.${unit}`)}\u2002`}</Text>
+            <Text
+              variant="heading"
+              color="mutedOnNavy"
+              maxFontSizeMultiplier={MAX_SCALE}
+              style={styles.unit}>
+              {`\u00a0${t(`units.${unit}`)}\u2003`}
+            </Text>
           </Fragment>
         ))}
       </Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android a nested text's smaller line height would clip the figures.
+  unit: { lineHeight: typography.figure.lineHeight },
+});

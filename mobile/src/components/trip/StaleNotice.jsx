@@ -1,27 +1,13 @@
-import { useOnline } from '../../hooks/useOnline';
 import { usePocket } from '../../hooks/usePocket';
 import { useTask } from '../../hooks/useTask';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { RetryNotice } from './RetryNotice';
 
-/** Tells that the stored copy of the pocket's `part` could not be renewed. Offline, the banner does. */
+/** Shown when the last refresh of the stored `part` ('trip' or 'weather') failed. */
 export function StaleNotice({ part = 'trip' }) {
   const { t } = useWords();
-  const online = useOnline();
   const failed = usePocket((pocket) => Boolean(pocket[part].problem));
   const retry = useTask(useTripRefresh());
-  if (!online || !failed) return null;
-  return (
-    <Notice tone="warning" message={t('trip.stale')}>
-      <Button
-        compact
-        variant="secondary"
-        label={t('common.retry')}
-        busy={retry.busy}
-        onPress={retry.run}
-      />
-    </Notice>
-  );
+  return failed && <RetryNotice message={t('trip.stale')} busy={retry.busy} onRetry={retry.run} />;
 }

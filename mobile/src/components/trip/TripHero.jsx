@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
-import { colors, navyFade } from '../../theme';
+import { colors, navyFade, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Column } from '../Layout';
 import { NavyPanel } from '../NavyPanel';
@@ -12,53 +12,47 @@ import { Picture } from '../Picture';
 import { NextMoment } from '../plan/NextMoment';
 import { Text } from '../Text';
 import { Countdown } from './Countdown';
+import { Greeting } from './Greeting';
 
-const PICTURE_HEIGHT = 240;
-
-function Greeting({ status }) {
-  const { t } = useWords();
-  return (
-    <Column gap="xs">
-      <Text variant="section" color="gold">
-        {t(`trip.greeting.${status}`)}
-      </Text>
-      {status !== 'travelling' && <Text color="mutedOnNavy">{t(`trip.afterword.${status}`)}</Text>}
-    </Column>
-  );
-}
+// Relative to the window, so that the first cards stay in view on a small phone.
+const PICTURE_HEIGHT_RATIO = 0.28;
+const TITLE_OVERLAP = 68;
 
 export function TripHero({ status }) {
   const { t, dateRange } = useWords();
   const { booking, destination, legs } = useTrip();
-  const over = status === 'completed' || status === 'cancelled';
-  const fliesOut = legs.some((leg) => leg.direction === 'out');
+  const pictureHeight = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_RATIO);
+  const ended = status === 'completed' || status === 'cancelled';
+  const hasOutboundFlight = legs.some((leg) => leg.direction === 'out');
 
   return (
-    <NavyPanel style={destination.photo_url && styles.belowPicture}>
-      <Picture url={destination.photo_url} style={styles.picture}>
-        <LinearGradient
-          colors={navyFade}
-          locations={[0.35, 0.72, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      </Picture>
+    <NavyPanel>
+      {destination.photo_url && (
+        <Picture url={destination.photo_url} style={[styles.picture, { height: pictureHeight }]}>
+          <LinearGradient
+            colors={navyFade}
+            locations={[0.4, 0.76, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+        </Picture>
+      )}
       <Column gap="none">
         <Text variant="title" color="onNavy" role="heading" aria-level={1}>
           {destination.name}
         </Text>
-        <Text
-          variant="label"
-          color="mutedOnNavy">{`${destination.country} · ${dateRange(booking.start_date, booking.end_date)}`}</Text>
+        <Text variant="label" color="mutedOnNavy">
+          {`${destination.country} · ${dateRange(booking.start_date, booking.end_date)}`}
+        </Text>
       </Column>
-      {over || status === 'travelling' ? (
+      {ended || status === 'travelling' ? (
         <Greeting status={status} />
       ) : (
         <Countdown
           to={booking.departure_at}
-          label={t('trip.countdown', { context: fliesOut ? undefined : booking.type })}
+          label={t('trip.countdown', { context: hasOutboundFlight ? undefined : booking.type })}
         />
       )}
-      {over ? (
+      {ended ? (
         <Button label={t('trip.findNext')} onPress={() => router.navigate('/explore')} />
       ) : (
         <NextMoment />
@@ -68,13 +62,10 @@ export function TripHero({ status }) {
 }
 
 const styles = StyleSheet.create({
-  belowPicture: { paddingTop: PICTURE_HEIGHT * 0.62 },
   picture: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    height: PICTURE_HEIGHT,
+    marginHorizontal: -spacing.xl,
+    marginTop: -spacing.xl,
+    marginBottom: -TITLE_OVERLAP,
     backgroundColor: colors.navy,
   },
 });

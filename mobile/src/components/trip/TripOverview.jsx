@@ -1,6 +1,7 @@
 import { useBookingStatus } from '../../hooks/useBookingStatus';
 import { useTrip } from '../../hooks/usePocket';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
+import { Card } from '../Card';
 import { AskTile } from '../chat/AskTile';
 import { ExcursionsTile } from '../excursions/ExcursionsTile';
 import { FlightsTile } from '../flights/FlightsTile';
@@ -11,7 +12,6 @@ import { ListsTile } from '../lists/ListsTile';
 import { Overlap } from '../NavyPanel';
 import { NotificationOffer } from '../notifications/NotificationOffer';
 import { PaymentTile } from '../payment/PaymentTile';
-import { OnTheGround } from '../plan/OnTheGround';
 import { Screen } from '../Screen';
 import { SeatsTile } from '../seats/SeatsTile';
 import { TaxFreeTile } from '../taxFree/TaxFreeTile';
@@ -20,33 +20,39 @@ import { WeatherTile } from '../weather/WeatherTile';
 import { BookingFacts } from './BookingFacts';
 import { StaleNotice } from './StaleNotice';
 import { TripHero } from './TripHero';
+import { TripLinks } from './TripLinks';
 
 export function TripOverview() {
   const { booking, legs, hotel } = useTrip();
   const status = useBookingStatus(booking);
-  const ahead = status !== 'completed' && status !== 'cancelled';
-  const flies = legs.length > 0 && status !== 'cancelled';
+  const cancelled = status === 'cancelled';
+  const active = !cancelled && status !== 'completed';
+  const hasFlights = legs.length > 0;
 
   return (
     <Screen navy flush onRefresh={useTripRefresh()}>
       <TripHero status={status} />
       <Overlap>
+        <StaleNotice />
         <Row wrap align="stretch">
-          {flies && <FlightsTile />}
-          {ahead && <WeatherTile />}
-          {hotel && status !== 'cancelled' && <HotelTile />}
-          {ahead && <ListsTile />}
-          {status !== 'cancelled' && <GuidebookTile />}
+          {!cancelled && hasFlights && <FlightsTile />}
+          {active && <WeatherTile />}
+          {!cancelled && hotel && <HotelTile />}
+          {active && <ListsTile />}
+          {!cancelled && <GuidebookTile />}
           <AskTile />
-          {ahead && <ExcursionsTile />}
-          {ahead && flies && <SeatsTile />}
-          {ahead && flies && <TaxFreeTile />}
+          {active && <ExcursionsTile />}
+          {active && hasFlights && <SeatsTile />}
+          {active && hasFlights && <TaxFreeTile />}
           <PaymentTile />
         </Row>
-        <StaleNotice />
-        {ahead && <NotificationOffer />}
-        {ahead && <OnTheGround />}
-        {status !== 'cancelled' && <TipsLink />}
+        {active && <NotificationOffer />}
+        {active && <TripLinks />}
+        {status === 'completed' && (
+          <Card>
+            <TipsLink />
+          </Card>
+        )}
         <BookingFacts />
       </Overlap>
     </Screen>

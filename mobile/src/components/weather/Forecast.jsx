@@ -7,58 +7,79 @@ import { Icon } from '../Icon';
 import { Column, Divider, Row } from '../Layout';
 import { LinkRow } from '../LinkRow';
 import { Pill } from '../Pill';
+import { formatRelativeDay } from '../plan/formatRelativeDay';
 import { Text } from '../Text';
+import { describeDay } from './describeDay';
 import { WEATHER_LOOKS } from './symbols';
 
-export function Forecast({ days: [first, ...later] }) {
-  const { t, date, dateTime, degrees, facts } = useWords();
+function FirstDayCard({ day, title }) {
+  const words = useWords();
+  const { t, dateTime, degrees } = words;
+  const { sky, sea } = describeDay(day, words);
+  return (
+    <Card variant="navy">
+      <Row accessible>
+        <Column grow gap="none">
+          <Text variant="overline" color="gold">
+            {title}
+          </Text>
+          <Text variant="figure" color="onNavy">
+            {degrees(day.max_c)}
+          </Text>
+          <Text variant="heading" color="onNavy">
+            {sky}
+          </Text>
+        </Column>
+        <Icon name={WEATHER_LOOKS[day.symbol].icon} size={84} color="gold" />
+      </Row>
+      <Row wrap gap="sm">
+        <Pill
+          tone="glass"
+          icon="thermometer-low"
+          label={t('weather.low', { temperature: degrees(day.min_c) })}
+        />
+        {sea && <Pill tone="glass" icon="waves" label={sea} />}
+      </Row>
+      <Text variant="small" color="mutedOnNavy">
+        {t('weather.fetched', { when: dateTime(day.fetched_at) })}
+      </Text>
+    </Card>
+  );
+}
+
+function DayRow({ day, title }) {
+  const words = useWords();
+  const { degrees } = words;
+  const { sky, sea } = describeDay(day, words);
+  return (
+    <LinkRow {...WEATHER_LOOKS[day.symbol]} title={title} detail={sky}>
+      <Column gap="none" align="flex-end">
+        <Text variant="heading">
+          {degrees(day.max_c)}
+          <Text color="muted">{` / ${degrees(day.min_c)}`}</Text>
+        </Text>
+        {sea && (
+          <Text variant="small" color="muted">
+            {sea}
+          </Text>
+        )}
+      </Column>
+    </LinkRow>
+  );
+}
+
+export function Forecast({ days: [firstDay, ...laterDays] }) {
+  const { t, date } = useWords();
   const today = useDestinationToday();
-  const nameOf = (day) => (day.date === today ? t('common.today') : date(day.date, 'shortHeading'));
-  const skyOf = (day) => t(`weather.symbols.${day.symbol}`);
-  const seaOf = (day) =>
-    day.sea_c !== null && t('weather.sea', { temperature: degrees(day.sea_c) });
+  const formatDay = (day, style) => formatRelativeDay(day.date, today, t) ?? date(day.date, style);
 
   return (
     <>
-      <Card variant="navy">
-        <Row>
-          <Column grow gap="none">
-            <Text variant="overline" color="gold">
-              {nameOf(first)}
-            </Text>
-            <Text variant="figure" color="onNavy">
-              {degrees(first.max_c)}
-            </Text>
-            <Text variant="heading" color="onNavy">
-              {skyOf(first)}
-            </Text>
-          </Column>
-          <Icon name={WEATHER_LOOKS[first.symbol].icon} size={84} color="gold" />
-        </Row>
-        <Row wrap gap="sm">
-          <Pill
-            tone="glass"
-            icon="thermometer-low"
-            label={t('weather.low', { temperature: degrees(first.min_c) })}
-          />
-          {seaOf(first) && <Pill tone="glass" icon="waves" label={seaOf(first)} />}
-        </Row>
-        <Text variant="small" color="mutedOnNavy">
-          {t('weather.fetched', { when: dateTime(first.fetched_at) })}
-        </Text>
-      </Card>
+      <FirstDayCard day={firstDay} title={formatDay(firstDay, 'shortHeading')} />
       <Card>
-        {later.map((day) => (
+        {laterDays.map((day) => (
           <Fragment key={day.date}>
-            <LinkRow
-              {...WEATHER_LOOKS[day.symbol]}
-              title={nameOf(day)}
-              detail={facts(skyOf(day), seaOf(day))}>
-              <Text variant="heading">
-                {degrees(day.max_c)}
-                <Text color="muted">{` / ${degrees(day.min_c)}`}</Text>
-              </Text>
-            </LinkRow>
+            <DayRow day={day} title={formatDay(day, 'weekday')} />
             <Divider />
           </Fragment>
         ))}

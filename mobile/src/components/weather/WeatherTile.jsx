@@ -1,24 +1,29 @@
-import { useDestinationToday } from '../../hooks/useTripToday';
 import { usePocket } from '../../hooks/usePocket';
+import { useDestinationToday } from '../../hooks/useTripToday';
 import { useWords } from '../../hooks/useWords';
 import { TripTile } from '../trip/TripTile';
+import { describeDay } from './describeDay';
 import { WEATHER_LOOKS } from './symbols';
 
+function summariseDay(day, words) {
+  const { sky, sea } = describeDay(day, words);
+  const air = words.t('weather.now', {
+    temperature: words.degrees(day.max_c),
+    sky: sky.toLowerCase(),
+  });
+  return sea ? `${air}\n${sea}` : air;
+}
+
 export function WeatherTile() {
-  const { t, degrees } = useWords();
+  const words = useWords();
+  const { t } = words;
   const today = useDestinationToday();
   const day = usePocket((pocket) => pocket.weather.days.find(({ date }) => date === today));
-  const fact = day
-    ? t('weather.now', {
-        temperature: degrees(day.max_c),
-        sky: t(`weather.symbols.${day.symbol}`).toLowerCase(),
-      })
-    : t('weather.fiveDays');
   return (
     <TripTile
       {...WEATHER_LOOKS[day?.symbol ?? 'partly_cloudy']}
       title={t('weather.title')}
-      fact={fact}
+      fact={day ? summariseDay(day, words) : t('weather.fiveDays')}
       href="/weather"
     />
   );

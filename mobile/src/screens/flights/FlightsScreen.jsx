@@ -1,7 +1,10 @@
-import { EmptyState } from '../../components/EmptyState';
+import { currentLeg } from '@solferd/rules/flights.js';
+
 import { LegCard } from '../../components/flights/LegCard';
 import { Screen } from '../../components/Screen';
+import { NotIncluded } from '../../components/trip/NotIncluded';
 import { StaleNotice } from '../../components/trip/StaleNotice';
+import { useNow } from '../../hooks/useNow';
 import { useTrip } from '../../hooks/usePocket';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
@@ -9,19 +12,25 @@ import { useWords } from '../../hooks/useWords';
 export default function FlightsScreen() {
   const { t } = useWords();
   const { legs } = useTrip();
+  // Once the outbound flight has landed, the return comes first.
+  const topLeg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
+  const otherLegs = legs.filter((leg) => leg !== topLeg);
+
   return (
     <Screen
       title={t('flights.title')}
-      subtitle={t('flights.localTimes')}
+      subtitle={topLeg && t('flights.localTimes')}
       offline={t('flights.offline')}
       onRefresh={useTripRefresh()}>
       <StaleNotice />
-      {legs.map((leg) => (
+      {topLeg ? (
+        <LegCard leg={topLeg} />
+      ) : (
+        <NotIncluded icon="airplane-off" title={t('flights.none')} />
+      )}
+      {otherLegs.map((leg) => (
         <LegCard key={leg.id} leg={leg} />
       ))}
-      {legs.length === 0 && (
-        <EmptyState icon="airplane-off" title={t('flights.none')} message={t('trip.notIncluded')} />
-      )}
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { FlatList } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { ProblemNotice } from '../../components/Notice';
 import { PlanDay } from '../../components/plan/PlanDay';
 import { Screen, screenContent } from '../../components/Screen';
+import { NotIncluded } from '../../components/trip/NotIncluded';
 import { useParts } from '../../hooks/useParts';
 import { usePlan } from '../../hooks/usePlan';
 import { useTrip } from '../../hooks/usePocket';
@@ -29,7 +29,7 @@ function StarHint() {
         tone="good"
         title={t('plan.addActivities')}
         detail={t('plan.howToStar')}
-        onPress={() => router.push('/hotel')}
+        onPress={() => router.navigate('/hotel')}
       />
     </Card>
   );
@@ -41,25 +41,21 @@ export default function DayPlanScreen() {
   const { sharing } = useParts();
   const { booking } = useTrip();
   const { entries, next, today } = usePlan();
-  const [lookingBack, setLookingBack] = useState(false);
+  const [includePast, setIncludePast] = useState(false);
   const refresh = useTask(useTripRefresh());
   const share = useTask(async () => sharing.shareFile(calendarFile(booking, entries, words)));
 
   if (entries.length === 0) {
     return (
       <Screen title={t('plan.title')}>
-        <EmptyState
-          icon="calendar-blank-outline"
-          title={t('plan.none')}
-          message={t('trip.notIncluded')}
-        />
+        <NotIncluded icon="calendar-blank-outline" title={t('plan.none')} />
       </Screen>
     );
   }
 
   const days = planDays(booking, entries);
-  const fromToday = days.filter(({ date }) => date >= today);
-  const shown = lookingBack || fromToday.length === 0 ? days : fromToday;
+  const upcomingDays = days.filter(({ date }) => date >= today);
+  const visibleDays = includePast || upcomingDays.length === 0 ? days : upcomingDays;
 
   return (
     <Screen
@@ -80,20 +76,20 @@ export default function DayPlanScreen() {
       }>
       <FlatList
         tabIndex={0}
-        data={shown}
+        data={visibleDays}
         keyExtractor={({ date }) => date}
         renderItem={({ item }) => <PlanDay day={item} today={today} nextId={next?.id} />}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         contentContainerStyle={screenContent}
         ListHeaderComponent={
-          shown.length < days.length ? (
+          visibleDays.length < days.length ? (
             <Button
               compact
               variant="tinted"
               icon="history"
               label={t('plan.earlier')}
-              onPress={() => setLookingBack(true)}
+              onPress={() => setIncludePast(true)}
             />
           ) : null
         }

@@ -1,7 +1,7 @@
 import { daysBetween } from '@solferd/rules/dates.js';
 
 /** "Today" or "Tomorrow", if `date` is one of them. */
-export function nearDay(date, today, t) {
+export function formatRelativeDay(date, today, t) {
   const key = ['common.today', 'common.tomorrow'][daysBetween(today, date)];
   return key && t(key);
 }
