@@ -25,7 +25,7 @@ export function Bubble({ text, sentAt, sender, isNotice, marker }) {
   const side = marker ? 'own' : 'other';
   const inks = INKS[side];
   return (
-    <Column gap="xs" style={[styles.bubble, styles[side]]}>
+    <Column accessible gap="xs" style={[styles.bubble, styles[side]]}>
       {sender && (
         <Row gap="xs">
           {isNotice && <Icon name="bullhorn-outline" size={16} color={inks.name} />}

@@ -18,7 +18,7 @@ export function Composer({ threadKey }) {
   const draft = useMessageDraft(threadKey);
   const label = t('chat.write', { context: useRole() });
 
-  function send() {
+  function sendMessage() {
     haptics.pick();
     dispatch(queued('message', { key: threadKey, text: draft.text }));
     draft.change('');
@@ -33,6 +33,7 @@ export function Composer({ threadKey }) {
           label={label}
           placeholder={label}
           value={draft.typed}
+          invalid={draft.typed.trim() !== '' && !draft.text}
           onChange={draft.change}
           style={styles.input}
         />
@@ -41,7 +42,7 @@ export function Composer({ threadKey }) {
           variant="primary"
           label={t('chat.send')}
           disabled={!draft.text}
-          onPress={send}
+          onPress={sendMessage}
         />
       </Row>
     </Column>

@@ -1,42 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { isFinal } from '../../api/client';
-import { useAccount } from '../../hooks/useAccount';
 import { useConversation } from '../../hooks/useConversation';
 import { usePocket } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
-import { selectMessages, selectUnsent, threadRead, threadWanted } from '../../store/chat/slice';
-import { forAccount } from '../../store/pocket';
+import { selectMessages, selectUnsent } from '../../store/chat/slice';
 import { colors, spacing } from '../../theme';
 import { ErrorState } from '../EmptyState';
 import { Screen, screenContent } from '../Screen';
-import { Skeleton } from '../Skeleton';
+import { RetryNotice } from '../trip/RetryNotice';
 import { Composer } from './Composer';
+import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageList } from './MessageList';
-import { MissingNews } from './MissingNews';
-
-/** Fetches what is new each time the thread comes into view, and counts it as read while it is. */
-function useViewing(key, newest) {
-  const dispatch = useDispatch();
-  const { id } = useAccount();
-  const focused = useIsFocused();
-  const foreground = useSelector((state) => state.connection.foreground);
-
-  useEffect(() => {
-    if (focused) dispatch(forAccount(id, threadWanted({ key })));
-  }, [dispatch, id, key, focused]);
-
-  useEffect(() => {
-    if (focused && foreground && newest)
-      dispatch(forAccount(id, threadRead({ key, seen: newest })));
-  }, [dispatch, id, key, focused, foreground, newest]);
-
-  return () => dispatch(forAccount(id, threadWanted({ key })));
-}
+import { useThreadSync } from './useThreadSync';
 
 /** On a small phone, the keyboard or large text would leave no room for the messages. */
 function Pinned({ children }) {
@@ -63,27 +40,34 @@ export function Conversation({ threadKey, pinned, empty, ...top }) {
   const problem = useConversation(threadKey, 'problem');
   const messages = usePocket((pocket) => selectMessages(pocket, threadKey));
   const unsent = usePocket((pocket) => selectUnsent(pocket, threadKey));
-  const retry = useViewing(threadKey, messages[0]?.number);
+  const retry = useThreadSync(threadKey, messages[0]?.number);
 
   const hasItems = messages.length + unsent.length > 0;
-  const isGone = problem && isFinal(problem);
-  const unloaded = problem ? <ErrorState problem={problem} onRetry={retry} /> : <Skeleton />;
+  const unavailable = problem && isFinal(problem);
+  const stale = problem && (loaded || hasItems);
+  const placeholder = problem ? (
+    <ErrorState problem={problem} onRetry={retry} />
+  ) : (
+    <ConversationSkeleton />
+  );
 
   return (
     <Screen
       {...top}
       scroll={false}
       offline={t('chat.offline')}
-      footer={!isGone && <Composer threadKey={threadKey} />}>
-      <Pinned>
-        {pinned}
-        {problem && (loaded || hasItems) && <MissingNews onRetry={retry} />}
-      </Pinned>
+      footer={!unavailable && <Composer threadKey={threadKey} />}>
+      {(pinned || stale) && (
+        <Pinned>
+          {pinned}
+          {stale && <RetryNotice message={t('chat.stale')} onRetry={retry} />}
+        </Pinned>
+      )}
       {hasItems ? (
         <MessageList thread={thread} unsent={unsent} messages={messages} />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={screenContent}>
-          {loaded ? empty : unloaded}
+          {loaded ? empty : placeholder}
         </ScrollView>
       )}
     </Screen>

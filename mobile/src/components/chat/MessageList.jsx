@@ -1,9 +1,8 @@
-import { DAY } from '@solferd/rules/dates.js';
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useRole } from '../../hooks/useAccount';
-import { useMinute } from '../../hooks/useNow';
+import { useClock } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { Column } from '../Layout';
@@ -16,6 +15,8 @@ const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 const writtenAt = (item) => item.sent_at ?? item.created_at;
 
+const getNextMidnight = (instant) => new Date(instant).setHours(24, 0, 0, 0);
+
 function Aside({ children }) {
   return (
     <Text variant="caption" color="muted" align="center" style={styles.aside}>
@@ -26,9 +27,13 @@ function Aside({ children }) {
 
 function DayDivider({ instant }) {
   const { t, day } = useWords();
-  const now = useMinute();
-  const nearby = { [day(now - DAY)]: t('common.yesterday'), [day(now)]: t('common.today') };
-  return <Aside>{nearby[day(instant)] ?? day(instant)}</Aside>;
+  const now = useClock(getNextMidnight);
+  const endOfYesterday = new Date(now).setHours(0, 0, 0, -1);
+  const relativeLabels = {
+    [day(endOfYesterday)]: t('common.yesterday'),
+    [day(now)]: t('common.today'),
+  };
+  return <Aside>{relativeLabels[day(instant)] ?? day(instant)}</Aside>;
 }
 
 function StoredMessage({ message, answered }) {
@@ -84,6 +89,7 @@ export function MessageList({ thread, unsent, messages }) {
       initialNumToRender={12}
       windowSize={7}
       maintainVisibleContentPosition={HOLD_POSITION}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -8,7 +8,8 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { LinkRow } from '../LinkRow';
 import { Text } from '../Text';
-import { useWait, WaitMarks } from './WaitMarks';
+import { useWait } from './useWait';
+import { WaitMarks } from './WaitMarks';
 
 export function ThreadCard({ thread }) {
   const { dateRange, dateTime } = useWords();

@@ -1,25 +1,13 @@
-import { msUntilNextMinute } from '@solferd/rules/countdown.js';
-import { MINUTE } from '@solferd/rules/dates.js';
-import { replyClock } from '@solferd/rules/replyClock.js';
-
-import { useClock } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { Row } from '../Layout';
 import { Pill } from '../Pill';
+import { useWait } from './useWait';
 
 const STATUS_LOOKS = {
   open: { icon: 'chat-question-outline', tone: 'navy' },
   answered: { icon: 'check', tone: 'good' },
   closed: { icon: 'archive-outline', tone: 'navy' },
 };
-
-/** The thread's reply clock with the `minutes` that it has run, renewed as they change. */
-export function useWait(thread, booking) {
-  const clockAt = (instant) => replyClock(thread, booking, instant);
-  const now = useClock((last) => last + msUntilNextMinute(clockAt(last)?.since ?? 0, last));
-  const clock = clockAt(now);
-  return clock && { ...clock, minutes: Math.max(0, Math.floor((now - clock.since) / MINUTE)) };
-}
 
 /** For the guides: how long a thread has waited, or with no clock running, its status. */
 export function WaitMarks({ thread, booking }) {

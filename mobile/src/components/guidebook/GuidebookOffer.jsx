@@ -21,14 +21,14 @@ export function GuidebookOffer({ query }) {
   const { t } = useWords();
   const { destination } = useTrip();
   return (
-    <>
-      <Cover
-        title={destination.guide_page_title}
-        country={destination.country}
-        photoUrl={destination.photo_url}
-      />
-      <Loaded query={query} skeleton={<Skeleton cards={1} lines={5} />}>
-        {({ sections }) => (
+    <Loaded query={query} skeleton={<Skeleton cards={1} lines={5} picture={180} />}>
+      {({ sections }) => (
+        <>
+          <Cover
+            title={destination.guide_page_title}
+            country={destination.country}
+            photoUrl={destination.photo_url}
+          />
           <Card>
             <Section overline={t('guidebook.contents')} title={t('guidebook.pitch')}>
               {sectionsWhere((section) => sections[section]).map((section) => (
@@ -41,8 +41,8 @@ export function GuidebookOffer({ query }) {
               ))}
             </Section>
           </Card>
-        )}
-      </Loaded>
-    </>
+        </>
+      )}
+    </Loaded>
   );
 }

@@ -1,23 +1,26 @@
 import { sectionsWhere } from '@solferd/rules/guidebook.js';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useManifest } from '../../hooks/useManifest';
+import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
+import { colors, spacing } from '../../theme';
 import { Chips } from '../Chip';
 import { Column } from '../Layout';
 import { screenContent } from '../Screen';
 import { Skeleton } from '../Skeleton';
+import { TypicalWeather } from '../weather/TypicalWeather';
 import { Article } from './Article';
-import { Climate } from './Climate';
 import { Cover } from './Cover';
 import { PracticalFacts } from './PracticalFacts';
 import { SavedCopy } from './SavedCopy';
 
 export function Magazine({ download }) {
   const { t } = useWords();
+  const { booking, destination } = useTrip();
   const manifest = useManifest(download.local_path);
-  const [chosen, setChosen] = useState(null);
+  const [selectedSection, setSelectedSection] = useState(null);
   if (!manifest) {
     return (
       <View style={screenContent}>
@@ -27,33 +30,49 @@ export function Magazine({ download }) {
   }
 
   const { title, country, intro, photo_url, practical, entries } = manifest;
-  const entriesIn = (section) => entries.filter((entry) => entry.section === section);
-  const sections = sectionsWhere((section) => entriesIn(section).length > 0);
-  const open = sections.includes(chosen) ? chosen : sections[0];
+  const getEntries = (section) => entries.filter((entry) => entry.section === section);
+  const sections = sectionsWhere((section) => getEntries(section).length > 0);
+  const activeSection = sections.includes(selectedSection) ? selectedSection : sections[0];
+  const showsCover = activeSection === sections[0];
+  const showsFacts = activeSection === 'facts';
 
-  const front = (
+  const header = (
     <Column gap="lg">
-      <Cover title={title} country={country} intro={intro} photoUrl={photo_url} />
-      {sections.length > 1 && (
-        <Chips
-          label={t('guidebook.contents')}
-          options={sections.map((value) => ({ value, label: t(`guidebook.section.${value}`) }))}
-          value={open}
-          onChange={setChosen}
-        />
-      )}
-      {open === 'facts' && <PracticalFacts practical={practical} />}
-      {open === 'facts' && <Climate />}
+      {showsCover && <Cover title={title} country={country} intro={intro} photoUrl={photo_url} />}
+      {showsFacts && <PracticalFacts practical={practical} />}
+      {showsFacts && <TypicalWeather destination={destination} date={booking.start_date} />}
     </Column>
   );
 
   return (
-    <FlatList
-      data={entriesIn(open)}
-      renderItem={({ item, index }) => <Article entry={item} number={index + 1} />}
-      ListHeaderComponent={front}
-      ListFooterComponent={<SavedCopy download={download} />}
-      contentContainerStyle={screenContent}
-    />
+    <>
+      {sections.length > 1 && (
+        <View style={styles.sectionBar}>
+          <Chips
+            label={t('guidebook.contents')}
+            options={sections.map((value) => ({ value, label: t(`guidebook.section.${value}`) }))}
+            value={activeSection}
+            onChange={setSelectedSection}
+          />
+        </View>
+      )}
+      <FlatList
+        key={activeSection}
+        data={getEntries(activeSection)}
+        renderItem={({ item, index }) => <Article entry={item} number={index + 1} />}
+        ListHeaderComponent={showsCover || showsFacts ? header : null}
+        ListFooterComponent={<SavedCopy download={download} />}
+        contentContainerStyle={screenContent}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionBar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+});

@@ -56,7 +56,7 @@ export function NewItem({ list, onAdded }) {
           submitBehavior="submit"
           onChange={(next) => change(next.trimStart())}
           onSubmitEditing={() => add(typed)}
-          style={[styles.input, typed.includes('\n') && styles.tall]}
+          style={styles.input}
         />
         <IconButton
           icon="plus"
@@ -71,7 +71,6 @@ export function NewItem({ list, onAdded }) {
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, height: sizes.control },
-  tall: { height: 2 * sizes.control },
+  input: { flex: 1, maxHeight: 2 * sizes.control },
   add: { width: sizes.control, height: sizes.control, borderRadius: radii.lg },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
 import { colors, radii, shadows, spacing } from '../../theme';
@@ -8,10 +9,17 @@ import { Text } from '../Text';
 
 export function UndoBar({ text, onUndo }) {
   const { t } = useWords();
+  const message = t('lists.deleted', { text });
+
+  // iOS has no live regions, and the bar is gone before a screen reader would reach it.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <Row role="status" aria-live="polite" gap="none" style={styles.bar}>
+    <Row role="status" gap="none" style={styles.bar}>
       <Text grow variant="label" color="onNavy" numberOfLines={1}>
-        {t('lists.deleted', { text })}
+        {message}
       </Text>
       <Tap onPress={onUndo} style={styles.undo}>
         <Text variant="strong" color="gold">

@@ -5,7 +5,6 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { chatRequests } from '../../api/chat';
 import { InboxPanel } from '../../components/chat/InboxPanel';
-import { MissingNews } from '../../components/chat/MissingNews';
 import { ThreadCard } from '../../components/chat/ThreadCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
@@ -14,6 +13,7 @@ import { NotificationOffer } from '../../components/notifications/NotificationOf
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
+import { RetryNotice } from '../../components/trip/RetryNotice';
 import { useNow } from '../../hooks/useNow';
 import { useRemotePages } from '../../hooks/useRemote';
 import { useTask } from '../../hooks/useTask';
@@ -58,7 +58,9 @@ export default function InboxScreen() {
           value={status}
           onChange={setStatus}
         />
-        {query.isError && query.currentData && <MissingNews onRetry={query.refetch} />}
+        {query.isError && query.currentData && (
+          <RetryNotice message={t('chat.stale')} onRetry={query.refetch} />
+        )}
         <Loaded query={query}>
           {() =>
             threads.length === 0 && (

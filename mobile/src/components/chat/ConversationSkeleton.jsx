@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useWords } from '../../hooks/useWords';
+import { colors, radii, spacing } from '../../theme';
+import { Column } from '../Layout';
+
+export function ConversationSkeleton() {
+  const { t } = useWords();
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="sm">
+      <View style={[styles.bubble, styles.own]} />
+      <View style={[styles.bubble, styles.other]} />
+      <View style={[styles.bubble, styles.own]} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { borderRadius: radii.lg, backgroundColor: colors.hairline },
+  own: { alignSelf: 'flex-end', width: '62%', height: 64, borderBottomRightRadius: spacing.xs },
+  other: { width: '78%', height: 88, borderBottomLeftRadius: spacing.xs, opacity: 0.6 },
+});

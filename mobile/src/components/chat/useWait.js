@@ -1,0 +1,13 @@
+import { msUntilNextMinute } from '@solferd/rules/countdown.js';
+import { MINUTE } from '@solferd/rules/dates.js';
+import { replyClock } from '@solferd/rules/replyClock.js';
+
+import { useClock } from '../../hooks/useNow';
+
+/** The thread's `replyClock` plus its elapsed `minutes`, or null. Updates once a minute. */
+export function useWait(thread, booking) {
+  const getClock = (instant) => replyClock(thread, booking, instant);
+  const now = useClock((last) => last + msUntilNextMinute(getClock(last)?.since ?? 0, last));
+  const clock = getClock(now);
+  return clock && { ...clock, minutes: Math.max(0, Math.floor((now - clock.since) / MINUTE)) };
+}
