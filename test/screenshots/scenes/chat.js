@@ -135,6 +135,7 @@ export const scenes = {
   async 'inbox-empty'(stage) {
     await emptyInbox(stage);
     await shows(stage.app, 'inbox.empty.open');
+    await shows(stage.app, 'notifications.offer.guide');
   },
 
   async 'inbox-loading'(stage) {
@@ -152,6 +153,20 @@ export const scenes = {
   async thread(stage) {
     await openThread(stage);
     await stage.app.button('SF 613').waitFor();
+  },
+
+  async 'thread-loading'(stage) {
+    await stall(stage, '/threads/*/messages*');
+    await openThread(stage);
+    await stage.app.role('progressbar').waitFor();
+  },
+
+  async 'thread-error-offline'(stage) {
+    await breakDown(stage, '/threads/*/messages*');
+    await openThread(stage);
+    await shows(stage.app, 'common.notLoaded');
+    await stage.app.goOffline();
+    await shows(stage.app, 'chat.offline');
   },
 
   async 'thread-booking'(stage) {
@@ -178,6 +193,19 @@ export const scenes = {
     await scenes.notice(stage);
     await stage.app.button(stage.app.t('notice.send', { count: 1 })).click();
     await shows(stage.app, 'notice.afterwards');
+  },
+
+  async 'notice-loading'(stage) {
+    await stall(stage, '/notices/audiences');
+    await openNotice(stage, emptyInbox);
+    await shows(stage.app, 'notice.title');
+    await stage.app.role('progressbar').waitFor();
+  },
+
+  async 'notice-error'(stage) {
+    await breakDown(stage, '/notices/audiences');
+    await openNotice(stage, emptyInbox);
+    await shows(stage.app, 'common.notLoaded');
   },
 
   async 'notice-nobody-offline'(stage) {

@@ -24,19 +24,21 @@ export const scenes = {
     await openPlan(stage.app);
   },
 
-  async 'plan-star'(stage) {
+  async 'hotel-starred-offline'(stage) {
+    const { app, server } = stage;
     const booking = await holiday(stage, -2);
-    await reportFlight(stage.server, booking.home_flight, { status: 'cancelled' });
-    await openTile(stage.app, 'hotel.title');
-    await stage.app.role('checkbox').click();
+    await reportFlight(server, booking.home_flight, { status: 'cancelled' });
+    await shows(app, 'flights.status.cancelled');
+    await app.goOffline();
+    await openTile(app, 'hotel.title');
+    await app.role('checkbox').click();
+    await shows(app, 'common.offline');
   },
 
   async 'plan-travelling-offline'(stage) {
     const { app } = stage;
-    await scenes['plan-star'](stage);
+    await scenes['hotel-starred-offline'](stage);
     await app.button(app.t('common.back')).click();
-    await shows(app, 'flights.status.cancelled');
-    await app.goOffline();
     await openPlan(app);
     await shows(app, 'flights.offline');
   },

@@ -3,6 +3,7 @@ import { idFor } from '@solferd/server/models/ids.js';
 import { breakDown, DAY_IN_MINUTES, openTile, shows, stall } from '../steps.js';
 
 const PUBLISHED = '/destinations/*/tips*';
+const REVIEW_QUEUE = '/review/tips*';
 const TIP = {
   category: 'restaurant',
   text: 'Ask for the catch of the day at the blue house by the harbour. Go before seven, and you get a table on the quay.',
@@ -71,8 +72,23 @@ export const scenes = {
     await stage.app.role('article').first().waitFor();
   },
 
-  async 'tips-review-empty'(stage) {
+  async 'tips-review-empty-offline'(stage) {
     await review(stage, 'crete');
     await shows(stage.app, 'tips.none_pending');
+    await stage.app.goOffline();
+    await shows(stage.app, 'tips.offline');
+  },
+
+  async 'tips-review-loading'(stage) {
+    await stall(stage, REVIEW_QUEUE);
+    await review(stage, 'crete');
+    await shows(stage.app, 'tips.title');
+    await stage.app.role('progressbar').waitFor();
+  },
+
+  async 'tips-review-error'(stage) {
+    await breakDown(stage, REVIEW_QUEUE);
+    await review(stage, 'crete');
+    await shows(stage.app, 'common.notLoaded');
   },
 };

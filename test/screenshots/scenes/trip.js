@@ -30,6 +30,18 @@ async function weather(stage) {
   await openTile(stage.app, 'weather.title');
 }
 
+/** Signs in without waiting for My Trip's content, which `app.signIn` does. */
+async function submitSignIn({ app, server }) {
+  const { booking_number, contact_email } = await server.makeBooking();
+  await app.open('/sign-in');
+  await app.field(app.t('signIn.bookingNumber')).fill(booking_number);
+  await app.field(app.t('signIn.contact')).fill(contact_email);
+  await app.button(app.t('signIn.sendCode')).click();
+  await app.field(app.t('signIn.code')).waitFor();
+  await app.field(app.t('signIn.code')).fill(server.codeSentTo(contact_email));
+  await app.page.waitForURL('/trip');
+}
+
 export const scenes = {
   trip: (stage) =>
     signedIn(stage, { departs_in_min: 72 * DAY_IN_MINUTES + 125, outstanding: 1_000_000 }),
@@ -43,16 +55,54 @@ export const scenes = {
     await shows(stage.app, 'common.offline');
   },
 
+  async 'trip-loading'(stage) {
+    await stall(stage, '/trip');
+    await submitSignIn(stage);
+    await stage.app.role('progressbar').waitFor();
+  },
+
+  async 'trip-error'(stage) {
+    await breakDown(stage, '/trip');
+    await submitSignIn(stage);
+    await shows(stage.app, 'common.notLoaded');
+  },
+
+  async 'trip-stale'(stage) {
+    await signedIn(stage);
+    await breakDown(stage, '/trip');
+    await stage.app.open('/trip');
+    await shows(stage.app, 'trip.stale');
+  },
+
   async flights(stage) {
     await midTrip(stage);
     await openTile(stage.app, 'flights.title');
     await shows(stage.app, 'flights.number');
   },
 
+  async 'flights-offline'(stage) {
+    await signedIn(stage);
+    await stage.app.goOffline();
+    await openTile(stage.app, 'flights.title');
+    await shows(stage.app, 'flights.offline');
+  },
+
+  async 'flights-empty'(stage) {
+    await signedIn(stage, { type: 'hotel', ...NO_FLIGHTS });
+    await stage.app.open('/flights');
+    await shows(stage.app, 'flights.none');
+  },
+
   async hotel(stage) {
     await signedIn(stage);
     await openTile(stage.app, 'hotel.title');
     await shows(stage.app, 'hotel.yourStay');
+  },
+
+  async 'hotel-empty'(stage) {
+    await signedIn(stage, { type: 'flight', hotel: null });
+    await stage.app.open('/hotel');
+    await shows(stage.app, 'hotel.none');
   },
 
   async weather(stage) {
