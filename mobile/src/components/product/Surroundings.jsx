@@ -21,7 +21,7 @@ export function Surroundings({ product: { hotel, destination }, date }) {
         </>
       )}
       <TypicalWeather destination={destination} date={date} />
-      <TipsPreview destinationId={destination.id} />
+      <TipsPreview destination={destination} />
       <Section title={t('hotel.location')}>
         <PlaceMap title={name} address={address} lat={lat} lng={lng} />
       </Section>

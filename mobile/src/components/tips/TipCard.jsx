@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { CATEGORY_LOOKS } from './categories';
 
 export function TipCard({ tip, children }) {
-  const { t, day, facts } = useWords();
+  const { t, date, facts } = useWords();
   const { icon, tone } = CATEGORY_LOOKS[tip.category];
   return (
     <Card role="article">
@@ -15,7 +15,7 @@ export function TipCard({ tip, children }) {
         <Column grow gap="none">
           <Text variant="strong">{tip.author_label}</Text>
           <Text variant="small" color="muted">
-            {facts(t(`tips.category.${tip.category}`), day(tip.created_at))}
+            {facts(t(`tips.category.${tip.category}`), date(tip.created_at, 'month'))}
           </Text>
         </Column>
       </Row>

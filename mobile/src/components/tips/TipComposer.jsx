@@ -19,7 +19,7 @@ import { categoryOptions } from './categories';
 
 export function TipComposer({ category = TIP_CATEGORIES[0], onSent, onClose }) {
   const { t } = useWords();
-  const [leaving, setLeaving] = useState(false);
+  const [confirmingDiscard, setConfirmingDiscard] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(tipDraft),
     defaultValues: { category, text: '', author_label: '' },
@@ -30,22 +30,26 @@ export function TipComposer({ category = TIP_CATEGORIES[0], onSent, onClose }) {
     onSent();
   });
 
-  if (leaving) {
+  const submitTip = handleSubmit((tip) => send.run(tipRequests.submit(tip)));
+
+  if (confirmingDiscard) {
     return (
-      <Sheet title={t('tips.discardTitle')} onClose={() => setLeaving(false)}>
+      <Sheet title={t('tips.discardTitle')} onClose={() => setConfirmingDiscard(false)}>
         <Text color="muted">{t('tips.discardMessage')}</Text>
         <Button variant="danger" label={t('tips.discard')} onPress={onClose} />
         <Button
           variant="secondary"
           label={t('tips.keepWriting')}
-          onPress={() => setLeaving(false)}
+          onPress={() => setConfirmingDiscard(false)}
         />
       </Sheet>
     );
   }
 
   return (
-    <Sheet title={t('tips.write')} onClose={text.trim() ? () => setLeaving(true) : onClose}>
+    <Sheet
+      title={t('tips.write')}
+      onClose={text.trim() ? () => setConfirmingDiscard(true) : onClose}>
       <FormField
         as={Chips}
         control={control}
@@ -69,13 +73,11 @@ export function TipComposer({ category = TIP_CATEGORIES[0], onSent, onClose }) {
         hint={t('tips.signatureHint')}
         maxLength={MAX_SIGNATURE_LENGTH}
         autoCapitalize="words"
+        returnKeyType="send"
+        onSubmitEditing={submitTip}
       />
       <ProblemNotice problem={send.problem} />
-      <Button
-        label={t('tips.send')}
-        busy={send.busy}
-        onPress={handleSubmit((tip) => send.run(tipRequests.submit(tip)))}
-      />
+      <Button label={t('tips.send')} busy={send.busy} onPress={submitTip} />
     </Sheet>
   );
 }

@@ -1,10 +1,13 @@
 import { FlatList } from 'react-native';
 
 import { useTask } from '../../hooks/useTask';
+import { useWords } from '../../hooks/useWords';
 import { ErrorState } from '../EmptyState';
+import { Column } from '../Layout';
 import { Loaded } from '../Loaded';
 import { screenContent } from '../Screen';
 import { Skeleton } from '../Skeleton';
+import { RetryNotice } from '../trip/RetryNotice';
 
 function ListEnd({ query }) {
   if (query.isFetchingNextPage) return <Skeleton cards={1} />;
@@ -15,7 +18,9 @@ function ListEnd({ query }) {
 
 /** The tips of a `useRemotePages` query under a `header`, with more fetched as the end nears. */
 export function TipList({ query, header, empty, renderTip }) {
+  const { t } = useWords();
   const refresh = useTask(async () => query.refetch());
+  const stale = query.currentData && query.isError && !query.isFetchNextPageError;
   const hasMore = query.hasNextPage && !query.isFetching && !query.isError;
   return (
     <FlatList
@@ -26,8 +31,17 @@ export function TipList({ query, header, empty, renderTip }) {
       onRefresh={refresh.run}
       onEndReached={() => hasMore && query.fetchNextPage()}
       contentContainerStyle={screenContent}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListHeaderComponent={
+        <Column>
+          {header}
+          {stale && <RetryNotice message={t('tips.stale')} onRetry={refresh.run} />}
+        </Column>
+      }
+      ListEmptyComponent={
+        <Loaded query={query} skeleton={<Skeleton lines={4} />}>
+          {() => empty}
+        </Loaded>
+      }
       ListFooterComponent={<ListEnd query={query} />}
     />
   );

@@ -8,26 +8,24 @@ import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { TipCard } from './TipCard';
 
-const SHOWN = 3;
+const PREVIEW_COUNT = 3;
 
 /** The newest tips. It is left out where there are none; if they fail to load, the link remains. */
-export function TipsPreview({ destinationId }) {
+export function TipsPreview({ destination: { id, name } }) {
   const { t } = useWords();
-  const { currentData, isError } = useRemote(
-    tipRequests.published(destinationId, { limit: SHOWN }),
-  );
+  const { currentData, isError } = useRemote(tipRequests.published(id, { limit: PREVIEW_COUNT }));
   if (currentData?.items.length === 0) return null;
 
   return (
     <Section overline={t('tips.overline')} title={t('tips.title')}>
-      {!currentData && !isError && <Skeleton cards={SHOWN} />}
+      {!currentData && !isError && <Skeleton cards={PREVIEW_COUNT} />}
       {currentData?.items.map((tip) => (
         <TipCard key={tip.id} tip={tip} />
       ))}
       <Button
         variant="secondary"
         label={t('tips.seeAll')}
-        onPress={() => router.push(`/tips/${destinationId}`)}
+        onPress={() => router.navigate({ pathname: '/tips/[id]', params: { id, name } })}
       />
     </Section>
   );

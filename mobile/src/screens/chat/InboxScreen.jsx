@@ -12,6 +12,7 @@ import { Overlap } from '../../components/NavyPanel';
 import { NotificationOffer } from '../../components/notifications/NotificationOffer';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { RetryNotice } from '../../components/trip/RetryNotice';
 import { useNow } from '../../hooks/useNow';
@@ -61,7 +62,7 @@ export default function InboxScreen() {
         {query.isError && query.currentData && (
           <RetryNotice message={t('chat.stale')} onRetry={query.refetch} />
         )}
-        <Loaded query={query}>
+        <Loaded query={query} skeleton={<Skeleton lines={4} />}>
           {() =>
             threads.length === 0 && (
               <EmptyState
@@ -88,7 +89,7 @@ export default function InboxScreen() {
         }
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={top}
-        ListFooterComponent={<NotificationOffer style={styles.offer} />}
+        ListFooterComponent={query.currentData && <NotificationOffer style={styles.offer} />}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}

@@ -1,7 +1,7 @@
 import { planDays } from '@solferd/rules/dayPlan.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,12 +10,14 @@ import { ProblemNotice } from '../../components/Notice';
 import { PlanDay } from '../../components/plan/PlanDay';
 import { Screen, screenContent } from '../../components/Screen';
 import { NotIncluded } from '../../components/trip/NotIncluded';
+import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useParts } from '../../hooks/useParts';
 import { usePlan } from '../../hooks/usePlan';
 import { useTrip } from '../../hooks/usePocket';
 import { useTask } from '../../hooks/useTask';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
+import { spacing } from '../../theme';
 import { calendarFile } from '../../utils/calendar';
 
 function StarHint() {
@@ -74,6 +76,7 @@ export default function DayPlanScreen() {
           />
         </>
       }>
+      <StaleNotice style={styles.stale} />
       <FlatList
         tabIndex={0}
         data={visibleDays}
@@ -98,3 +101,7 @@ export default function DayPlanScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stale: { paddingHorizontal: spacing.lg },
+});

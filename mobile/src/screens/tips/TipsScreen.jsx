@@ -22,7 +22,7 @@ import { useWords } from '../../hooks/useWords';
 
 export default function TipsScreen() {
   const { t } = useWords();
-  const { id } = useLocalSearchParams();
+  const { id, name } = useLocalSearchParams();
   const trip = useTrip();
   const now = useNow();
   const [category, setCategory] = useState();
@@ -62,7 +62,7 @@ export default function TipsScreen() {
   return (
     <Screen
       title={t('tips.title')}
-      subtitle={ownDestination && trip.destination.name}
+      subtitle={ownDestination ? trip.destination.name : name}
       offline={t('tips.offline')}
       scroll={false}
       footer={
