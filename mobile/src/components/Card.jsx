@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, variants } from '../theme';
 import { Tap } from './Tap';
 
-/** With `onPress` the whole card is a button. `flush` lets a picture reach its edges. */
-export function Card({ variant = 'plain', gap = 'md', flush, style, ...props }) {
+/** With `onPress` the card is a button. `flush` removes the padding and `compact` reduces it. */
+export function Card({ variant = 'plain', gap = 'md', flush, compact, style, ...props }) {
   const Surface = props.onPress ? Tap : View;
   return (
     <Surface
@@ -12,6 +12,7 @@ export function Card({ variant = 'plain', gap = 'md', flush, style, ...props }) 
         styles.card,
         variants.card[variant],
         { gap: spacing[gap] },
+        compact && styles.compact,
         flush && styles.flush,
         style,
       ]}
@@ -27,5 +28,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.xl,
   },
+  compact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.lg },
   flush: { gap: 0, padding: 0, overflow: 'hidden' },
 });

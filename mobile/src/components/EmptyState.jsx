@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { UNREACHABLE } from '../api/client';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useWords } from '../hooks/useWords';
 import { spacing } from '../theme';
 import { Button } from './Button';
@@ -10,17 +11,23 @@ import { Text } from './Text';
 
 /** Says why there is nothing here and what to do next. `children` are its buttons. */
 export function EmptyState({ icon, tone, title, message, children }) {
+  const isShortScreen = useIsShortScreen();
   return (
-    <Column align="center" style={styles.state}>
-      <IconTile name={icon} tone={tone} size={64} />
-      <Text variant="section" align="center" role="heading" aria-level={2}>
-        {title}
-      </Text>
-      {message && (
-        <Text color="muted" align="center">
-          {message}
+    <Column
+      align="center"
+      gap={isShortScreen ? 'md' : 'lg'}
+      style={isShortScreen ? styles.compact : styles.regular}>
+      <IconTile name={icon} tone={tone} size={isShortScreen ? 48 : 72} />
+      <Column align="center" gap="xs" style={styles.texts}>
+        <Text variant="section" align="center" role="heading" aria-level={2}>
+          {title}
         </Text>
-      )}
+        {message && (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        )}
+      </Column>
       {children}
     </Column>
   );
@@ -47,5 +54,7 @@ export function ErrorState({ problem, busy, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  state: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
+  regular: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  texts: { alignSelf: 'stretch' },
 });

@@ -2,22 +2,30 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** An icon, a label and a bold value. A long value moves to a line of its own. */
-export function FactRow({ icon, label, value, variant = 'strong' }) {
+/** An icon, a label and a bold value. The value wraps to its own line if long, or always if `stacked`. */
+export function FactRow({ icon, label, value, variant = 'strong', stacked }) {
   return (
-    <Row gap="sm" align="flex-start">
+    <Row accessible gap="sm" align="flex-start">
       {icon && <Icon name={icon} size={22} />}
-      <Row grow spread wrap gap="none" style={styles.words}>
-        <Text color="muted">{label}</Text>
+      <Column grow gap="none" style={!stacked && styles.inline}>
+        <Text variant={stacked ? 'small' : 'body'} color="muted">
+          {label}
+        </Text>
         <Text variant={variant}>{value}</Text>
-      </Row>
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { columnGap: spacing.md },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

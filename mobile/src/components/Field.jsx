@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useParts } from '../hooks/useParts';
 import { useWords } from '../hooks/useWords';
 import { colors, fonts, radii, sizes, spacing } from '../theme';
@@ -9,14 +10,15 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-function Labelled({ label, hint, error, children }) {
+function FieldLayout({ label, hint, error, children }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Row gap="xs" role="alert">
-          <Icon name="alert-circle-outline" size={16} color="bad" />
+        <Row gap="xs" align="flex-start" role="alert" aria-live="polite">
+          <Icon name="alert-circle-outline" size={18} color="bad" />
           <Text variant="small" color="bad">
             {error}
           </Text>
@@ -65,9 +67,9 @@ export function Input({ label, invalid, onChange, onFocus, onBlur, style, ...pro
 
 export function Field({ label, hint, error, ...props }) {
   return (
-    <Labelled label={label} hint={hint} error={error}>
+    <FieldLayout label={label} hint={hint} error={error}>
       <Input label={label} invalid={Boolean(error)} {...props} />
-    </Labelled>
+    </FieldLayout>
   );
 }
 
@@ -75,30 +77,40 @@ export function Field({ label, hint, error, ...props }) {
 export function DateField({ label, hint, error, value, onChange, min, max, opensAt }) {
   const { DatePicker } = useParts();
   return (
-    <Labelled label={label} hint={hint} error={error}>
+    <FieldLayout label={label} hint={hint} error={error}>
       <DatePicker
         {...{ label, value, onChange, min, max, opensAt }}
         style={[styles.box, error && styles.invalid]}
       />
-    </Labelled>
+    </FieldLayout>
   );
 }
 
-/** A field of a react-hook-form form. `tidy` reshapes the text as it is typed. */
-export function FormField({ control, name, as: Control = Field, tidy, ...props }) {
+/**
+ * A field of a react-hook-form form. `format` transforms the text on each change. With `onNext`,
+ * the return key calls it and keeps the keyboard open.
+ */
+export function FormField({ control, name, as: Control = Field, format, onNext, ...props }) {
   const { t } = useWords();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const nextKeyProps = onNext && {
+    enterKeyHint: 'next',
+    inputAccessoryViewButtonLabel: t('common.next'),
+    submitBehavior: 'submit',
+    onSubmitEditing: onNext,
+  };
 
   return (
     <Control
       ref={ref}
       value={value}
-      onChange={(typed) => onChange(tidy ? tidy(typed) : typed)}
+      onChange={(text) => onChange(format ? format(text) : text)}
       onBlur={onBlur}
       error={error && t([`invalid.${error.message}`, 'invalid.other'])}
+      {...nextKeyProps}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useWords } from '../hooks/useWords';
 import { colors, radii, spacing, tones } from '../theme';
 import { Icon } from './Icon';
@@ -14,9 +15,11 @@ const ICONS = {
 
 export function Notice({ tone = 'navy', icon, title, message, children }) {
   const { ink, tint } = tones[tone];
+  const isError = tone === 'bad';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <Row
-      role={tone === 'bad' ? 'alert' : 'status'}
+      role={isError ? 'alert' : 'status'}
       aria-live="polite"
       gap="sm"
       align="flex-start"

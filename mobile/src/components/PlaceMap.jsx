@@ -9,15 +9,15 @@ import { IconTile } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-// The map has no error event, so tiles that are this late count as failed.
-const TILE_PATIENCE = 10_000;
+// The map has no error event, so a load timeout counts as a failure.
+const TILE_TIMEOUT_MS = 10_000;
 
 function Tiles({ MapView, ...place }) {
   const [state, setState] = useState('loading');
 
   useEffect(() => {
     if (state !== 'loading') return undefined;
-    const timer = setTimeout(() => setState('failed'), TILE_PATIENCE);
+    const timer = setTimeout(() => setState('failed'), TILE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [state]);
 

@@ -7,6 +7,19 @@ import { FactRow } from './FactRow';
 import { Column, Divider, Row } from './Layout';
 import { Text } from './Text';
 
+/** The label wraps, so that the amounts stay in one right-aligned column. */
+function PriceLine({ label, amount }) {
+  const { t, money } = useWords();
+  return (
+    <Row accessible align="flex-start">
+      <Text grow color="muted">
+        {label}
+      </Text>
+      <Text variant="strong">{amount === 0 ? t('booking.included') : money(amount)}</Text>
+    </Row>
+  );
+}
+
 /** The cream box: `lines` of `{ label, amount }` over their `total`. */
 export function PriceBox({ title, lines, total, totalLabel, children }) {
   const { t, money } = useWords();
@@ -17,8 +30,8 @@ export function PriceBox({ title, lines, total, totalLabel, children }) {
           {title}
         </Text>
       )}
-      {lines.map((line, at) => (
-        <FactRow key={at} label={line.label} value={money(line.amount)} />
+      {lines.map((line, index) => (
+        <PriceLine key={index} {...line} />
       ))}
       {lines.length > 0 && <Divider color="gold" />}
       <FactRow label={totalLabel ?? t('common.total')} value={money(total)} variant="section" />
@@ -33,7 +46,7 @@ export function PriceBar({ caption, amount, ...button }) {
   return (
     <Row wrap gap="lg">
       {amount !== undefined && (
-        <Column gap="none" style={styles.price}>
+        <Column accessible gap="none" style={styles.price}>
           <Text variant="small" color="muted">
             {caption}
           </Text>

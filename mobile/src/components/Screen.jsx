@@ -100,7 +100,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}>
       <FocusedStatusBar navy={navy} />
-      <View style={[{ paddingTop: insets.top }, navy && styles.navy]}>
+      <View style={[{ paddingTop: insets.top }, navy ? styles.navyHeader : styles.lightHeader]}>
         {top.title && (
           <TopBar {...top} navy={navy} onBack={onBack ?? (inTabs ? undefined : goBack)} />
         )}
@@ -131,7 +131,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  navy: { backgroundColor: colors.navy },
+  navyHeader: { backgroundColor: colors.navy },
+  lightHeader: { borderBottomWidth: 1, borderColor: colors.hairline },
   topBar: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: {
     paddingHorizontal: spacing.lg,

@@ -1,12 +1,18 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../theme';
+import { haptics } from '../utils/haptics';
 import { Row } from './Layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** Two or three tabs within a screen. Each of `options` is `{ value, label }`. */
 export function Segments({ options, value, onChange }) {
+  function selectOption(option) {
+    haptics.pick();
+    onChange(option.value);
+  }
+
   return (
     <Row role="tablist" gap="xs" align="stretch" wrap style={styles.track}>
       {options.map((option) => {
@@ -16,7 +22,7 @@ export function Segments({ options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={selected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectOption(option)}
             style={[styles.segment, selected && styles.selected]}>
             <Text variant="label" color={selected ? 'onNavy' : 'navy'} align="center">
               {option.label}

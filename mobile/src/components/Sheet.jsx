@@ -14,7 +14,7 @@ import { Text } from './Text';
 export function Sheet({ title, onClose, children }) {
   const { t } = useWords();
   const insets = useSafeAreaInsets();
-  const still = useReducedMotion();
+  const reduceMotion = useReducedMotion();
 
   return (
     <Modal
@@ -22,13 +22,15 @@ export function Sheet({ title, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={still ? 'none' : 'fade'}
+      animationType={reduceMotion ? 'none' : 'fade'}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.heading}>
             <Text grow variant="section" role="heading" aria-level={2}>
               {title}

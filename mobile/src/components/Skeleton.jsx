@@ -11,7 +11,7 @@ const LINE_WIDTHS = ['55%', '90%', '70%'];
 export function Skeleton({ cards = 3, lines = 2, picture = 0 }) {
   const { t } = useWords();
   return (
-    <Column role="progressbar" aria-label={t('common.loading')} gap="lg">
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card} flush>
           <View style={[styles.blank, { height: picture }]} />

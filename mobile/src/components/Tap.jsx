@@ -2,7 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { sizes } from '../theme';
 
-/** Anything that can be pressed: large enough for a thumb, and showing that it was. */
+/** A `Pressable` with the minimum touch target size and pressed feedback. It isn't dimmed while busy. */
 export function Tap({ role = 'button', disabled, style, ...props }) {
   return (
     <Pressable
@@ -12,7 +12,7 @@ export function Tap({ role = 'button', disabled, style, ...props }) {
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

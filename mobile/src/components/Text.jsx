@@ -2,14 +2,14 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { colors, typography } from '../theme';
 
-// Type that is large already would break words if it doubled.
-const MAX_GROWTH = { title: 1.4, figure: 1.2 };
+// Large variants would break mid-word at the default maximum of 2.
+const MAX_FONT_SCALE = { amount: 1.6, title: 1.4, figure: 1.2 };
 
 /** `variant` names a typography of the theme, and `color` one of its colours. */
 export function Text({ variant = 'body', color = 'text', align, grow, style, ...props }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_GROWTH[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
       style={[
         styles.text,
         typography[variant],

@@ -53,6 +53,7 @@ export const typography = {
   strong: face(fonts.bold, 15, 23),
   heading: face(fonts.bold, 17, 23),
   section: face(fonts.bold, 20, 26),
+  amount: face(fonts.bold, 24, 30),
   title: face(fonts.bold, 30, 36),
   figure: face(fonts.bold, 44, 52),
 };

@@ -12,7 +12,7 @@ import { WizardStep } from './WizardStep';
 export function ContactStep({ departure }) {
   const { t } = useWords();
   const { total } = useDraftPrice(departure);
-  const { control, handleSubmit } = useDraftForm(contactDetails);
+  const { control, handleSubmit, setFocus } = useDraftForm(contactDetails);
 
   return (
     <WizardStep step="contact" trip={departure} guard={handleSubmit} bar={{ amount: total }}>
@@ -22,6 +22,7 @@ export function ContactStep({ departure }) {
           control={control}
           name="contact_email"
           label={t('booking.email')}
+          onNext={() => setFocus('contact_phone')}
           {...EMAIL_KEYBOARD}
         />
         <FormField

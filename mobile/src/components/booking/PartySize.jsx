@@ -2,28 +2,25 @@ import { MAX_PARTY } from '@solferd/rules/limits.js';
 
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card';
-import { Row } from '../Layout';
 import { Notice } from '../Notice';
-import { Stepper } from '../Stepper';
-import { Text } from '../Text';
+import { StepperRow } from '../StepperRow';
 
-// Well past the limit, so that a group learns why it can't book.
-const MOST_TO_ENTER = 30;
+// Above MAX_PARTY, so that a group can enter its size and see why it is refused.
+const MAX_STEPPER_VALUE = 30;
 
 export function PartySize({ size, onChange }) {
   const { t } = useWords();
   return (
-    <Card>
-      <Row spread wrap>
-        <Text variant="strong">{t('common.travellers')}</Text>
-        <Stepper
+    <>
+      <Card compact>
+        <StepperRow
           label={t('common.travellers')}
           value={size}
           min={1}
-          max={MOST_TO_ENTER}
+          max={MAX_STEPPER_VALUE}
           onChange={onChange}
         />
-      </Row>
+      </Card>
       {size > MAX_PARTY && (
         <Notice
           tone="bad"
@@ -31,6 +28,6 @@ export function PartySize({ size, onChange }) {
           message={t('booking.groupAdvice', { max: MAX_PARTY })}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -13,9 +13,9 @@ import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { WizardStep } from './WizardStep';
 
-const FEW = 3;
+const LOW_STOCK_THRESHOLD = 3;
 
-function RoomOption({ room, nights, count, most, onChange }) {
+function RoomOption({ room, nights, count, maxCount, onChange }) {
   const { t, money } = useWords();
   return (
     <Card>
@@ -29,7 +29,7 @@ function RoomOption({ room, nights, count, most, onChange }) {
       </Column>
       <Row wrap gap="sm">
         <Pill icon="bed-outline" label={t('booking.beds', { count: room.beds })} />
-        {room.left <= FEW && (
+        {room.left <= LOW_STOCK_THRESHOLD && (
           <Pill
             tone={room.left ? 'warning' : 'bad'}
             label={room.left ? t('booking.roomsLeft', { left: room.left }) : t('booking.soldOut')}
@@ -37,13 +37,13 @@ function RoomOption({ room, nights, count, most, onChange }) {
         )}
       </Row>
       <Row spread wrap>
-        <Text variant="strong" color="orangeText">
-          {room.price ? money(room.price * nights) : t('booking.included')}
+        <Text variant="strong" color="navy">
+          {room.price ? `+ ${money(room.price * nights)}` : t('booking.included')}
         </Text>
         <Stepper
           label={room.name}
           value={count}
-          max={Math.min(room.left, most)}
+          max={Math.min(room.left, maxCount)}
           onChange={onChange}
         />
       </Row>
@@ -81,7 +81,7 @@ export function RoomsStep({ departure }) {
           room={room}
           nights={departure.nights}
           count={countOf(room)}
-          most={placesFor(heads)}
+          maxCount={placesFor(heads)}
           onChange={(count) => choose(room, count)}
         />
       ))}

@@ -3,7 +3,7 @@ import { addDays } from '@solferd/rules/dates.js';
 import { MAX_PARTY } from '@solferd/rules/limits.js';
 import { ageGroup, partyProblem } from '@solferd/rules/party.js';
 import moment from 'moment';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 
 import { useDraft, useDraftForm } from '../../hooks/useDraft';
 import { useNow } from '../../hooks/useNow';
@@ -13,7 +13,7 @@ import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { DateField, FormField } from '../Field';
 import { Row } from '../Layout';
-import { Notice, ProblemNotice } from '../Notice';
+import { Notice } from '../Notice';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { PartySize } from './PartySize';
@@ -21,11 +21,11 @@ import { WizardStep } from './WizardStep';
 
 const LIKELY_AGE_IN_DAYS = 35 * 365;
 
-function TravellerFields({ control, at, birthDate, departure, today, onRemove }) {
+function TravellerFields({ control, index, birthDate, departure, today, onRemove }) {
   const { t } = useWords();
-  const title = t('booking.traveller', { number: at + 1 });
+  const title = t('booking.traveller', { number: index + 1 });
   const group = birthDate ? ageGroup(birthDate, departure.end_date) : null;
-  const growsUp = group && group !== ageGroup(birthDate, departure.date);
+  const changesAgeGroup = group && group !== ageGroup(birthDate, departure.date);
 
   return (
     <Card role="group" aria-label={title}>
@@ -45,22 +45,22 @@ function TravellerFields({ control, at, birthDate, departure, today, onRemove })
       </Row>
       <FormField
         control={control}
-        name={`travellers.${at}.name`}
+        name={`travellers.${index}.name`}
         label={t('booking.name')}
         hint={t('booking.nameHint')}
         autoCapitalize="words"
         autoCorrect={false}
-        autoComplete={at === 0 ? 'name' : 'off'}
+        autoComplete={index === 0 ? 'name' : 'off'}
       />
       <FormField
         as={DateField}
         control={control}
-        name={`travellers.${at}.birth_date`}
+        name={`travellers.${index}.birth_date`}
         label={t('booking.birthDate')}
         max={today}
         opensAt={addDays(today, -LIKELY_AGE_IN_DAYS)}
       />
-      {growsUp && <Notice message={t(`booking.becomes.${group}`)} />}
+      {changesAgeGroup && <Notice message={t(`booking.becomes.${group}`)} />}
     </Card>
   );
 }
@@ -71,11 +71,13 @@ export function TravellersStep({ departure }) {
   const { control, handleSubmit } = useDraftForm(travellerDetails);
   const { fields, append, remove } = useFieldArray({ control, name: 'travellers' });
   const isGroup = fields.length > MAX_PARTY;
-  const code =
-    travellers.every(({ birth_date }) => birth_date) &&
-    partyProblem(travellers, departure.end_date, today);
+  const { isSubmitted } = useFormState({ control });
+  const hasBirthDates = travellers.every(({ birth_date }) => birth_date);
+  const partyErrorCode = hasBirthDates && partyProblem(travellers, departure.end_date, today);
+  // A date field can't take focus, so its own error may be scrolled out of view.
+  const errorCode = isSubmitted && !hasBirthDates ? 'birth_date_missing' : partyErrorCode;
 
-  const resize = (size) =>
+  const resizeParty = (size) =>
     size > fields.length ? append(NEW_TRAVELLER, { shouldFocus: false }) : remove(size);
 
   return (
@@ -83,18 +85,18 @@ export function TravellersStep({ departure }) {
       step="travellers"
       trip={departure}
       guard={handleSubmit}
-      bar={{ disabled: isGroup || Boolean(code) }}>
-      <PartySize size={fields.length} onChange={resize} />
+      problem={errorCode && !isGroup ? { code: errorCode } : null}
+      bar={{ disabled: isGroup || Boolean(partyErrorCode) }}>
+      <PartySize size={fields.length} onChange={resizeParty} />
       {!isGroup &&
-        fields.map((field, at) => (
+        fields.map((field, index) => (
           <TravellerFields
             key={field.id}
-            {...{ control, at, departure, today }}
-            birthDate={travellers[at]?.birth_date}
-            onRemove={fields.length > 1 ? () => remove(at) : undefined}
+            {...{ control, index, departure, today }}
+            birthDate={travellers[index]?.birth_date}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
         ))}
-      {code && !isGroup && <ProblemNotice problem={{ code }} />}
     </WizardStep>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
@@ -12,9 +13,10 @@ import { Text } from '../Text';
 export function ExcursionCard({ excursion, pill, onPress, children }) {
   const { duration } = useWords();
   const { name, photo_url, duration_min } = excursion;
+  const pictureHeight = useIsShortScreen() ? 112 : 168;
   return (
     <Card flush onPress={onPress}>
-      <Picture url={photo_url} style={[styles.top, photo_url && styles.picture]}>
+      <Picture url={photo_url} style={[styles.top, photo_url && { height: pictureHeight }]}>
         <Pill tone="plain" icon="clock-outline" label={duration(duration_min)} />
         {pill && <Pill {...pill} />}
       </Picture>
@@ -37,6 +39,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  picture: { height: 168 },
-  body: { padding: spacing.xl, paddingTop: spacing.lg },
+  body: { padding: spacing.lg },
 });

@@ -13,7 +13,7 @@ export function ExcursionOffer({ excursion }) {
   const { t, date, money } = useWords();
   const dates = excursion.dates.filter((day) => day.places_left > 0);
   const full = dates.length === 0;
-  const more = dates.length - DATES_SHOWN;
+  const hiddenDateCount = dates.length - DATES_SHOWN;
 
   return (
     <ExcursionCard
@@ -25,17 +25,21 @@ export function ExcursionOffer({ excursion }) {
           {dates.slice(0, DATES_SHOWN).map((day) => (
             <Pill key={day.date} label={date(day.date, 'shortHeading')} />
           ))}
-          {more > 0 && <Pill label={t('excursions.moreDates', { count: more })} />}
+          {hiddenDateCount > 0 && (
+            <Pill label={t('excursions.moreDates', { count: hiddenDateCount })} />
+          )}
         </Row>
       )}
       <Divider />
       <Row>
-        <Text grow variant="small" color="muted">
-          <Text variant="heading" color="orangeText">
+        <Row grow wrap gap="sm" align="baseline">
+          <Text variant="section" color="navy">
             {money(excursion.price)}
-          </Text>{' '}
-          {t('excursions.each')}
-        </Text>
+          </Text>
+          <Text variant="small" color="muted">
+            {t('excursions.each')}
+          </Text>
+        </Row>
         <Icon name="chevron-right" color="muted" />
       </Row>
     </ExcursionCard>

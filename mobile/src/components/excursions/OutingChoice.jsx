@@ -1,13 +1,13 @@
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card';
 import { Choice } from '../Choice';
-import { Column, Row } from '../Layout';
+import { Column } from '../Layout';
 import { Section } from '../Section';
-import { Stepper } from '../Stepper';
+import { StepperRow } from '../StepperRow';
 import { Text } from '../Text';
 
-/** The date, and up to `most` participants. There is no `outing` when every date is full. */
-export function OutingChoice({ excursion, outing, most, onChange }) {
+/** The date, and up to `maxParticipants` participants. There is no `outing` when every date is full. */
+export function OutingChoice({ excursion, outing, maxParticipants, onChange }) {
   const { t, date, money } = useWords();
   return (
     <Section title={t('common.chooseDate')}>
@@ -28,22 +28,15 @@ export function OutingChoice({ excursion, outing, most, onChange }) {
         ))}
       </Column>
       {outing && (
-        <Card>
-          <Row spread wrap>
-            <Column gap="none">
-              <Text variant="strong">{t('excursions.participants')}</Text>
-              <Text variant="small" color="muted">
-                {money(excursion.price)} {t('excursions.each')}
-              </Text>
-            </Column>
-            <Stepper
-              label={t('excursions.participants')}
-              value={outing.participants}
-              min={1}
-              max={most}
-              onChange={(participants) => onChange({ participants })}
-            />
-          </Row>
+        <Card compact>
+          <StepperRow
+            label={t('excursions.participants')}
+            detail={`${money(excursion.price)} ${t('excursions.each')}`}
+            value={outing.participants}
+            min={1}
+            max={maxParticipants}
+            onChange={(participants) => onChange({ participants })}
+          />
         </Card>
       )}
     </Section>

@@ -15,13 +15,14 @@ import { Wordmark } from '../Wordmark';
 const SHARE_OF_SCREEN = 0.38;
 const CAPTION_OVERLAP = 64;
 
-/** The top of Explore. It keeps its shape while `loading`, and is a greeting if there are no places. */
+/** Explore's header. It keeps its height while `loading`, and shows a greeting if `places` is empty. */
 export function FeaturedPlaces({ places = [], loading, onChoose }) {
   const { t } = useWords();
   const [index, setIndex] = useState(0);
   const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
   const place = places[index] ?? places[0];
-  const captionTop = place || loading ? height - CAPTION_OVERLAP : sizes.touch + spacing.xxxl;
+  const reservesImageSpace = Boolean(place) || loading;
+  const captionTop = reservesImageSpace ? height - CAPTION_OVERLAP : sizes.touch + spacing.xxxl;
 
   return (
     <NavyPanel style={{ paddingTop: captionTop }}>
@@ -42,7 +43,7 @@ export function FeaturedPlaces({ places = [], loading, onChoose }) {
         <Text variant="title" color="onNavy" role="heading" aria-level={1}>
           {place?.name ?? t('explore.greeting')}
         </Text>
-        <Row wrap align="flex-start" style={styles.invitation}>
+        <Row wrap align="flex-start" style={reservesImageSpace && styles.actionRow}>
           <Text variant="small" color="mutedOnNavy" style={styles.tagline}>
             {place ? (place.tagline ?? place.country) : t('explore.promise')}
           </Text>
@@ -78,6 +79,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.navy,
   },
   caption: { pointerEvents: 'box-none' },
-  invitation: { minHeight: sizes.touch },
+  actionRow: { minHeight: sizes.touch },
   tagline: { flexGrow: 1, flexBasis: 130 },
 });

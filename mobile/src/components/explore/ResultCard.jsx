@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
@@ -11,12 +12,14 @@ import { Text } from '../Text';
 
 export function ResultCard({ product, outdated, onOpen }) {
   const { t, money, date } = useWords();
+  // A short screen gets a lower card, so that the first result's price is visible without scrolling.
+  const isShortScreen = useIsShortScreen();
   return (
     <View aria-busy={outdated} style={[styles.result, outdated && styles.outdated]}>
       <Card flush role="link" onPress={() => onOpen(product)}>
-        <Picture url={product.photo_url} style={styles.picture} />
-        <Column gap="sm" style={styles.about}>
-          <Column gap="xs">
+        <Picture url={product.photo_url} style={{ aspectRatio: isShortScreen ? 3 : 16 / 9 }} />
+        <Column gap={isShortScreen ? 'xs' : 'sm'} style={styles.details}>
+          <Column gap="none">
             <Text variant="heading">{product.name}</Text>
             <PlaceAndRating
               place={product.destination_name}
@@ -52,6 +55,5 @@ export function ResultCard({ product, outdated, onOpen }) {
 const styles = StyleSheet.create({
   result: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
   outdated: { opacity: 0.6 },
-  picture: { aspectRatio: 16 / 9 },
-  about: { padding: spacing.lg },
+  details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -6,10 +6,10 @@ import { Button } from '../Button';
 import { EmptyState, ErrorState } from '../EmptyState';
 import { Skeleton } from '../Skeleton';
 
-function State({ query, empty, onStartOver }) {
+function ResultsStatus({ query, empty, onRetry, onReset }) {
   const { t } = useWords();
   if (query.isError && !query.isFetching) {
-    const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+    const retry = query.isFetchNextPageError ? query.fetchNextPage : onRetry;
     return <ErrorState problem={query.error} onRetry={retry} />;
   }
   if (!query.currentData || query.hasNextPage)
@@ -20,7 +20,7 @@ function State({ query, empty, onStartOver }) {
       icon="map-search-outline"
       title={t('explore.nothing')}
       message={t('explore.nothingAdvice')}>
-      <Button variant="secondary" label={t('explore.startOver')} onPress={onStartOver} />
+      <Button variant="secondary" label={t('explore.startOver')} onPress={onReset} />
     </EmptyState>
   );
 }
@@ -29,7 +29,7 @@ function State({ query, empty, onStartOver }) {
 export function ResultsEnd(props) {
   return (
     <View style={styles.end}>
-      <State {...props} />
+      <ResultsStatus {...props} />
     </View>
   );
 }

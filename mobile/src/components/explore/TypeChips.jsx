@@ -2,14 +2,12 @@ import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
 
 import { useWords } from '../../hooks/useWords';
 import { Chips } from '../Chip';
-import { TYPE_ICONS } from '../product/Labels';
 
 export function TypeChips({ wish, onChange }) {
   const { t } = useWords();
   const types = PRODUCT_TYPES.map((value) => ({
     value,
     label: t(`productTypes.${value}`),
-    icon: TYPE_ICONS[value],
   }));
   return (
     <Chips

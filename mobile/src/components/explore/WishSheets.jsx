@@ -9,9 +9,9 @@ import { useWords } from '../../hooks/useWords';
 import { Button } from '../Button';
 import { Choice } from '../Choice';
 import { DateField, FormField } from '../Field';
-import { Column, Row } from '../Layout';
+import { Column } from '../Layout';
 import { Sheet } from '../Sheet';
-import { Stepper } from '../Stepper';
+import { StepperRow } from '../StepperRow';
 import { Text } from '../Text';
 
 export function DatesSheet({ wish, onChange, onClose }) {
@@ -54,16 +54,13 @@ export function PartySheet({ wish, onChange, onClose }) {
   const { t } = useWords();
   return (
     <Sheet title={t('explore.who')} onClose={onClose}>
-      <Row spread wrap>
-        <Text variant="strong">{t('common.travellers')}</Text>
-        <Stepper
-          label={t('common.travellers')}
-          value={wish.travellers}
-          min={1}
-          max={MAX_PARTY}
-          onChange={(travellers) => onChange({ travellers })}
-        />
-      </Row>
+      <StepperRow
+        label={t('common.travellers')}
+        value={wish.travellers}
+        min={1}
+        max={MAX_PARTY}
+        onChange={(travellers) => onChange({ travellers })}
+      />
       <Text variant="small" color="muted">
         {t('explore.partyHint', { max: MAX_PARTY })}
       </Text>

@@ -1,17 +1,25 @@
 import { cardBrand, formatCardNumber, formatExpiry } from '@solferd/rules/card.js';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card';
 import { FormField } from '../Field';
+import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
+const MIN_SHORT_FIELD_WIDTH = 110;
+
 export function CardFields({ control }) {
   const { t } = useWords();
+  const { fontScale } = useWindowDimensions();
+  const shortFieldStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_SHORT_FIELD_WIDTH * Math.min(fontScale, 2),
+  };
   const brand = cardBrand(useWatch({ control, name: 'number' }));
-  const digits = { control, inputMode: 'numeric' };
+  const numericProps = { control, inputMode: 'numeric' };
 
   return (
     <Card>
@@ -26,26 +34,26 @@ export function CardFields({ control }) {
         )}
       </Row>
       <FormField
-        {...digits}
+        {...numericProps}
         name="number"
         label={t('payment.cardNumber')}
         autoComplete="cc-number"
-        tidy={formatCardNumber}
+        format={formatCardNumber}
       />
       <Row wrap align="flex-start">
-        <View style={styles.half}>
+        <View style={shortFieldStyle}>
           <FormField
-            {...digits}
+            {...numericProps}
             name="expiry"
             label={t('payment.expiry')}
             placeholder={t('payment.expiryShape')}
             autoComplete="cc-exp"
-            tidy={formatExpiry}
+            format={formatExpiry}
           />
         </View>
-        <View style={styles.half}>
+        <View style={shortFieldStyle}>
           <FormField
-            {...digits}
+            {...numericProps}
             name="cvc"
             label={t('payment.cvc')}
             autoComplete="cc-csc"
@@ -53,13 +61,12 @@ export function CardFields({ control }) {
           />
         </View>
       </Row>
-      <Text variant="small" color="muted">
-        {t('payment.notStored')}
-      </Text>
+      <Row gap="xs" align="flex-start">
+        <Icon name="lock-outline" size={18} color="good" />
+        <Text variant="small" color="muted">
+          {t('payment.notStored')}
+        </Text>
+      </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 120 },
-});

@@ -2,15 +2,16 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
+import { spacing } from '../../theme';
 import { Row } from '../Layout';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 
-/** What the law wants in view right above the button that books, wherever the screen is scrolled. */
+/** The total and the terms link, which the Package Travel Act requires next to the booking button. */
 export function Obligation({ purchase: { total, termsUrl }, amount }) {
   const { t, money, facts } = useWords();
   return (
-    <Row>
+    <Row style={styles.row}>
       <Text grow variant="label">
         {facts(
           t('payment.inAll', { amount: money(total) }),
@@ -27,5 +28,7 @@ export function Obligation({ purchase: { total, termsUrl }, amount }) {
 }
 
 const styles = StyleSheet.create({
+  // Offsets the link's 44-point touch target, which would make the footer taller.
+  row: { marginVertical: -spacing.sm },
   link: { textDecorationLine: 'underline' },
 });

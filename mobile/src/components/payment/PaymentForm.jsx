@@ -13,6 +13,7 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { AmountChoice } from './AmountChoice';
+import { AmountDue } from './AmountDue';
 import { CardFields } from './CardFields';
 import { Obligation } from './Obligation';
 import { PaymentWait } from './PaymentWait';
@@ -39,17 +40,19 @@ export function PaymentForm({ purchase }) {
     mode: 'onTouched',
     defaultValues: { number: '', expiry: '', cvc: '' },
   });
-  const paying = useTask((details) => dispatch(pay(amount, details)));
+  const paymentTask = useTask((details) => dispatch(pay(amount, details)));
 
-  if (awaitsResult && !paying.busy) return <PaymentWait purchase={purchase} />;
+  if (awaitsResult && !paymentTask.busy) return <PaymentWait purchase={purchase} />;
 
-  const free = amount === 0;
-  const label = free ? t('payment.confirm') : t('payment.pay', { amount: money(amount) });
-  const submit = free ? () => paying.run() : handleSubmit((details) => paying.run(details));
+  const isFree = amount === 0;
+  const label = isFree ? t('payment.confirm') : t('payment.pay', { amount: money(amount) });
+  const submitPayment = isFree
+    ? () => paymentTask.run()
+    : handleSubmit((details) => paymentTask.run(details));
 
   return (
     <Screen
-      // A failure starts the screen at its top, where the reason is.
+      // Remounting resets the scroll position, so the failure notice at the top is visible.
       key={problem?.code}
       title={t('payment.title')}
       subtitle={purchase.title}
@@ -58,17 +61,20 @@ export function PaymentForm({ purchase }) {
         <>
           {purchase.checkout && <Obligation purchase={purchase} amount={amount} />}
           <Button
-            icon="lock-outline"
+            icon={purchase.checkout ? undefined : 'lock-outline'}
             label={purchase.checkout ? t('payment.bookAndPay') : label}
-            busy={paying.busy}
+            busy={paymentTask.busy}
             disabled={!online}
-            onPress={submit}
+            onPress={submitPayment}
           />
         </>
       }>
       {problem && <Failure problem={problem} />}
-      <AmountChoice purchase={purchase} amount={amount} onChange={setAmount} />
-      {!free && <CardFields control={control} />}
+      <AmountDue amount={amount} />
+      {purchase.options.length > 1 && (
+        <AmountChoice purchase={purchase} amount={amount} onChange={setAmount} />
+      )}
+      {!isFree && <CardFields control={control} />}
       <PurchaseSummary purchase={purchase} amount={amount} />
     </Screen>
   );

@@ -10,21 +10,22 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ProblemNotice } from '../Notice';
 import { Screen } from '../Screen';
+import { PurchaseSummary } from './PurchaseSummary';
 
-const ASK_EVERY = 2000;
+const POLL_INTERVAL_MS = 2000;
 
 function useResultPolling(online) {
   const dispatch = useDispatch();
   useEffect(() => {
     let timer;
     let stopped = false;
-    function askLater() {
-      if (!stopped) timer = setTimeout(ask, ASK_EVERY);
+    function schedulePoll() {
+      if (!stopped) timer = setTimeout(pollResult, POLL_INTERVAL_MS);
     }
-    function ask() {
-      dispatch(settleAttempt('lookUp')).then(askLater, askLater);
+    function pollResult() {
+      dispatch(settleAttempt('lookUp')).then(schedulePoll, schedulePoll);
     }
-    if (online) ask();
+    if (online) pollResult();
     return () => {
       stopped = true;
       clearTimeout(timer);
@@ -60,6 +61,7 @@ export function PaymentWait({ purchase }) {
             />
           )}
           <Button
+            compact
             variant="quiet"
             label={t('payment.giveUp')}
             busy={cancel.busy}
@@ -68,12 +70,13 @@ export function PaymentWait({ purchase }) {
           />
         </>
       }>
+      <ProblemNotice problem={cancel.problem ?? openBank.problem} />
       <EmptyState
         icon={context ? 'shield-lock-outline' : 'progress-clock'}
         title={t('payment.waiting', { context })}
         message={t('payment.waitingMeans', { context, amount: money(attempt.amount) })}
       />
-      <ProblemNotice problem={cancel.problem ?? openBank.problem} />
+      <PurchaseSummary purchase={purchase} amount={attempt.amount} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Row } from '../Layout';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 
-export const TYPE_ICONS = {
+const TYPE_ICONS = {
   package: 'beach',
   hotel: 'bed-outline',
   flight: 'airplane',

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { initialsOf } from './Seat';
+import { getInitials } from './initials';
 import { SeatShape } from './SeatShape';
 
 export function Legend({ layout, sitters }) {
@@ -13,8 +13,8 @@ export function Legend({ layout, sitters }) {
     { look: 'standard', mark: layout.letters[0], price: money(layout.standard_price) },
     layout.legroom_rows.length > 0 && { look: 'extra_legroom', price: money(layout.legroom_price) },
     { look: 'taken' },
-    { look: 'picked', mark: initialsOf(sitters[0].name) },
-    owner && { look: 'bought', mark: initialsOf(owner.name) },
+    { look: 'picked', mark: getInitials(sitters[0].name) },
+    owner && { look: 'bought', mark: getInitials(owner.name) },
   ];
 
   return (

@@ -3,12 +3,8 @@ import { memo } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { haptics } from '../../utils/haptics';
 import { Tap } from '../Tap';
+import { getInitials } from './initials';
 import { SeatShape } from './SeatShape';
-
-export function initialsOf(name) {
-  const [first, ...rest] = name.split(/\s+/).map(([letter]) => letter);
-  return (first + (rest.at(-1) ?? '')).toUpperCase();
-}
 
 // A wide body has hundreds of these, and a tap changes one or two.
 export const Seat = memo(function Seat({ code, look, place, price, sitter, disabled, act }) {
@@ -16,7 +12,7 @@ export const Seat = memo(function Seat({ code, look, place, price, sitter, disab
   const taken = look === 'taken';
   const label = [code, t(`seats.places.${place}`), t(`seats.looks.${look}`)];
 
-  function tap() {
+  function toggleSeat() {
     haptics.pick();
     act({ type: 'tapped', code });
   }
@@ -27,8 +23,8 @@ export const Seat = memo(function Seat({ code, look, place, price, sitter, disab
       aria-checked={Boolean(sitter)}
       aria-label={label.concat(taken ? [] : (sitter ?? money(price))).join(', ')}
       disabled={disabled || taken}
-      onPress={tap}>
-      <SeatShape look={look} mark={sitter ? initialsOf(sitter) : code.at(-1)} />
+      onPress={toggleSeat}>
+      <SeatShape look={look} mark={sitter ? getInitials(sitter) : code.at(-1)} />
     </Tap>
   );
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useTask } from '../../hooks/useTask';
 import { useWords } from '../../hooks/useWords';
 import { verifyCode } from '../../store/accounts/thunks';
@@ -10,6 +11,7 @@ import { fonts, spacing } from '../../theme';
 import { startOverAt } from '../../utils/navigation';
 import { Button } from '../Button';
 import { Field } from '../Field';
+import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { SignInFrame } from './SignInFrame';
@@ -20,14 +22,16 @@ export function CodeStep({ title, challenge, resend, home, onBack }) {
   const dispatch = useDispatch();
   const [code, setCode] = useState('');
 
+  useHardwareBack(onBack);
+
   const verify = useTask(async (digits) => {
     await dispatch(verifyCode({ challenge_id: challenge.id, code: digits }));
     startOverAt(home);
   });
 
   // No maxLength: it would cut a pasted code that has spaces in it.
-  function enter(typed) {
-    const digits = typed.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  function handleCodeChange(text) {
+    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) verify.run(digits);
   }
@@ -38,8 +42,10 @@ export function CodeStep({ title, challenge, resend, home, onBack }) {
       title={title}
       welcome={t('signIn.enterCode')}
       onBack={onBack}
-      below={
+      showImage={false}
+      secondaryAction={
         <Button
+          compact
           variant="quiet"
           label={t('signIn.resend')}
           busy={resend.busy}
@@ -54,7 +60,10 @@ export function CodeStep({ title, challenge, resend, home, onBack }) {
           onPress={() => verify.run(code)}
         />
       }>
-      <Text color="muted">{t('signIn.codeSent', { contact: challenge.contact })}</Text>
+      <Column accessible gap="none">
+        <Text color="muted">{t('signIn.codeSent')}</Text>
+        <Text variant="label">{challenge.contact}</Text>
+      </Column>
       {problem ? (
         <SignInProblem problem={problem} />
       ) : (
@@ -63,8 +72,10 @@ export function CodeStep({ title, challenge, resend, home, onBack }) {
       <Field
         autoFocus
         label={t('signIn.code')}
+        hint={t('signIn.codeValidity')}
+        placeholder={'•'.repeat(CODE_LENGTH)}
         value={code}
-        onChange={enter}
+        onChange={handleCodeChange}
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.code}

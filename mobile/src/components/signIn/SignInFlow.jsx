@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useTask } from '../../hooks/useTask';
@@ -17,7 +18,7 @@ export function SignInFlow({ title, welcome, schema, fields, request, home, chil
   const { t } = useWords();
   const dispatch = useDispatch();
   const [challenge, setChallenge] = useState(null);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: Object.fromEntries(fields.map(({ name }) => [name, ''])),
   });
@@ -30,7 +31,11 @@ export function SignInFlow({ title, welcome, schema, fields, request, home, chil
       resent: Boolean(challenge),
     });
   });
-  const submit = handleSubmit(start.run);
+  const submitForm = handleSubmit((values) => {
+    // The keyboard would keep a failure notice scrolled out of view.
+    Keyboard.dismiss();
+    return start.run(values);
+  });
 
   if (challenge) {
     return (
@@ -38,7 +43,7 @@ export function SignInFlow({ title, welcome, schema, fields, request, home, chil
         key={challenge.id}
         title={title}
         challenge={challenge}
-        resend={{ ...start, run: submit }}
+        resend={{ ...start, run: submitForm }}
         home={home}
         onBack={() => setChallenge(null)}
       />
@@ -49,18 +54,16 @@ export function SignInFlow({ title, welcome, schema, fields, request, home, chil
     <SignInFrame
       title={title}
       welcome={welcome}
-      below={children}
-      footer={<Button label={t('signIn.sendCode')} busy={start.busy} onPress={submit} />}>
+      secondaryAction={children}
+      footer={<Button label={t('signIn.sendCode')} busy={start.busy} onPress={submitForm} />}>
       {start.problem && <SignInProblem problem={start.problem} />}
-      {fields.map((field) => (
-        <FormField
-          key={field.name}
-          control={control}
-          returnKeyType="send"
-          onSubmitEditing={submit}
-          {...field}
-        />
-      ))}
+      {fields.map((field, index) => {
+        const nextField = fields[index + 1];
+        const returnKeyProps = nextField
+          ? { onNext: () => setFocus(nextField.name) }
+          : { enterKeyHint: 'send', onSubmitEditing: submitForm };
+        return <FormField key={field.name} control={control} {...returnKeyProps} {...field} />;
+      })}
     </SignInFrame>
   );
 }

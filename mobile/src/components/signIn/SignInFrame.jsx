@@ -1,25 +1,18 @@
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card';
-import { NavyPanel, Overlap } from '../NavyPanel';
+import { Overlap } from '../NavyPanel';
 import { Screen } from '../Screen';
-import { Text } from '../Text';
+import { WelcomePanel } from '../WelcomePanel';
 import { Mark } from '../Wordmark';
 
-export function SignInFrame({ welcome, below, children, ...screen }) {
+export function SignInFrame({ welcome, showImage, secondaryAction, children, ...screenProps }) {
   const { t } = useWords();
   return (
-    <Screen navy flush offline={t('signIn.offline')} action={<Mark />} {...screen}>
-      <NavyPanel gap="sm">
-        <Text variant="overline" color="gold">
-          {t('common.brand')}
-        </Text>
-        <Text variant="title" color="onNavy">
-          {welcome}
-        </Text>
-      </NavyPanel>
+    <Screen navy flush offline={t('signIn.offline')} action={<Mark />} {...screenProps}>
+      <WelcomePanel title={welcome} showImage={showImage} />
       <Overlap>
-        <Card gap="lg">{children}</Card>
-        {below}
+        <Card>{children}</Card>
+        {secondaryAction}
       </Overlap>
     </Screen>
   );

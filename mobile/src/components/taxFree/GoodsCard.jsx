@@ -11,8 +11,11 @@ import { Picture } from '../Picture';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 
-/** A product and its `qty` in the cart: half a row if `upright`, else with its picture at the side. */
-export function GoodsCard({ product, upright, removable, disabled, onChange }) {
+/**
+ * A product and its `qty` in the cart. `vertical` is the two-column grid's layout. `isCartLine` shows
+ * the line total instead of the unit price, and a remove button.
+ */
+export function GoodsCard({ product, vertical, isCartLine, disabled, onChange }) {
   const { t, money, facts, decimal } = useWords();
   const { id, name, qty, volume_ml, alcohol_percent } = product;
   const volume =
@@ -20,16 +23,16 @@ export function GoodsCard({ product, upright, removable, disabled, onChange }) {
       ? `${volume_ml} ml`
       : t('taxFree.litres', { count: volume_ml / 1000, litres: decimal(volume_ml / 1000) });
 
-  function add() {
+  function addToCart() {
     haptics.pick();
     onChange(id, 1);
   }
 
   return (
-    <Card flush style={upright ? styles.upright : styles.lying}>
-      <Picture url={product.image_url} style={upright ? styles.above : styles.beside} />
+    <Card flush style={vertical ? styles.vertical : styles.horizontal}>
+      <Picture url={product.image_url} style={vertical ? styles.above : styles.beside} />
       <Column gap="sm" style={styles.body}>
-        <Column gap="none" style={styles.words}>
+        <Column gap="none" style={styles.texts}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" color="muted">
             {facts(
@@ -40,10 +43,10 @@ export function GoodsCard({ product, upright, removable, disabled, onChange }) {
           </Text>
         </Column>
         <Row spread wrap gap="none">
-          <Text variant="heading" color="orangeText">
-            {money(product.price)}
+          <Text variant="heading" color="navy">
+            {money(isCartLine ? qty * product.price : product.price)}
           </Text>
-          {removable && (
+          {isCartLine && (
             <IconButton
               icon="trash-can-outline"
               variant="quiet"
@@ -56,6 +59,7 @@ export function GoodsCard({ product, upright, removable, disabled, onChange }) {
         </Row>
         {qty > 0 ? (
           <Stepper
+            spread={vertical}
             label={name}
             value={qty}
             max={MAX_LINE_QUANTITY}
@@ -70,7 +74,7 @@ export function GoodsCard({ product, upright, removable, disabled, onChange }) {
             label={t('taxFree.add')}
             aria-label={t('taxFree.addNamed', { name })}
             disabled={disabled}
-            onPress={add}
+            onPress={addToCart}
           />
         )}
       </Column>
@@ -79,11 +83,11 @@ export function GoodsCard({ product, upright, removable, disabled, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  upright: { width: '48%' },
-  lying: { flexDirection: 'row' },
+  vertical: { width: '48%' },
+  horizontal: { flexDirection: 'row' },
   above: { aspectRatio: 1 },
   beside: { width: 116 },
   body: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
-  words: { flexGrow: 1 },
+  texts: { flexGrow: 1 },
   remove: { marginVertical: -spacing.sm },
 });

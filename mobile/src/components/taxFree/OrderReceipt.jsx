@@ -11,11 +11,7 @@ import { Column, Row } from '../Layout';
 import { Pill } from '../Pill';
 import { PriceBox } from '../Price';
 import { Text } from '../Text';
-
-export const priceLine = ({ name, qty, price }) => ({
-  label: `${qty} × ${name}`,
-  amount: qty * price,
-});
+import { toPriceLine } from './priceLine';
 
 export function OrderReceipt({ order }) {
   const { t, date, day, facts } = useWords();
@@ -47,7 +43,7 @@ export function OrderReceipt({ order }) {
           {t('taxFree.orderedOn', { date: day(order.created_at) })}
         </Text>
       </Column>
-      <PriceBox lines={lines.map(priceLine)} total={order.total} />
+      <PriceBox lines={lines.map(toPriceLine)} total={order.total} />
       <Cancellation
         extra={order}
         endsAt={leg ? taxFreeClosesAt(leg) : 0}

@@ -25,6 +25,9 @@ export function QuotaMeter({ cart: { sale, lines, askerId } }) {
       <Text variant="overline" color="orangeText">
         {t('taxFree.quota')}
       </Text>
+      {quota.some(({ used, allowed }) => used > allowed) && (
+        <Notice tone="warning" message={t('taxFree.overQuota')} />
+      )}
       {quota.map(({ drink, used, allowed }) => {
         const label = t(`taxFree.categories.${drink}`);
         const amounts = {
@@ -44,9 +47,6 @@ export function QuotaMeter({ cart: { sale, lines, askerId } }) {
           </Column>
         );
       })}
-      {quota.some(({ used, allowed }) => used > allowed) && (
-        <Notice tone="warning" message={t('taxFree.overQuota')} />
-      )}
       <Text variant="small" color="muted">
         {t('taxFree.quotaMeans')}
       </Text>

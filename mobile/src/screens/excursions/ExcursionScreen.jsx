@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { extrasRequests } from '../../api/extras';
-import { EmptyState } from '../../components/EmptyState';
 import { ExcursionCard } from '../../components/excursions/ExcursionCard';
+import { NoExcursions } from '../../components/excursions/NoExcursions';
 import { OutingChoice } from '../../components/excursions/OutingChoice';
 import { outingFacts } from '../../components/excursions/OutingTicket';
 import { Loaded } from '../../components/Loaded';
@@ -19,16 +19,22 @@ import { usePurchase } from '../../hooks/usePurchase';
 import { useRemote } from '../../hooks/useRemote';
 import { useWords } from '../../hooks/useWords';
 
-/** What comes nearest to the traveller's wish with the places that are left. */
-function nearest(dates, wish, partySize) {
-  const open = dates.filter((day) => day.places_left > 0);
+/** Returns the bookable outing closest to `selection`, given the places left on each date. */
+function resolveOuting(dates, selection, partySize) {
+  const openDates = dates.filter((day) => day.places_left > 0);
   const day =
-    open.find(({ date }) => date === wish.date) ??
-    open.find(({ places_left }) => places_left >= partySize) ??
-    open[0];
+    openDates.find(({ date }) => date === selection.date) ??
+    openDates.find(({ places_left }) => places_left >= partySize) ??
+    openDates[0];
   if (!day) return {};
-  const most = Math.min(partySize, day.places_left, MAX_PARTY);
-  return { most, outing: { ...day, participants: Math.min(wish.participants ?? most, most) } };
+  const maxParticipants = Math.min(partySize, day.places_left, MAX_PARTY);
+  return {
+    maxParticipants,
+    outing: {
+      ...day,
+      participants: Math.min(selection.participants ?? maxParticipants, maxParticipants),
+    },
+  };
 }
 
 export default function ExcursionScreen() {
@@ -39,19 +45,25 @@ export default function ExcursionScreen() {
   const online = useOnline();
   const { buy, refusal } = usePurchase('excursion');
   const query = useRemote(extrasRequests.excursions());
-  const [wish, setWish] = useState({});
+  const [selection, setSelection] = useState({});
 
   const excursion = query.currentData?.items.find((item) => item.id === id);
-  const { outing, most } = nearest(excursion?.dates ?? [], wish, travellers.length);
+  const { outing, maxParticipants } = resolveOuting(
+    excursion?.dates ?? [],
+    selection,
+    travellers.length,
+  );
   const total = outing && outing.participants * excursion.price;
   const earlier = excursion_bookings.find(
     (booked) => booked.excursion_id === id && booked.status === 'confirmed',
   );
 
-  const pay = () =>
+  const startPayment = () =>
     buy({
       order: { excursion_id: id, date: outing.date, participants: outing.participants },
       title: excursion.name,
+      subtitle: destination.name,
+      photoUrl: excursion.photo_url,
       facts: outingFacts(words, outing),
       lines: [{ label: t('excursions.count', { count: outing.participants }), amount: total }],
       total,
@@ -72,7 +84,7 @@ export default function ExcursionScreen() {
               amount={total}
               label={t('common.toPayment')}
               disabled={!online || !outing?.participants}
-              onPress={pay}
+              onPress={startPayment}
             />
           </>
         )
@@ -93,16 +105,12 @@ export default function ExcursionScreen() {
               <OutingChoice
                 excursion={excursion}
                 outing={outing}
-                most={most}
-                onChange={(change) => setWish({ ...wish, ...change })}
+                maxParticipants={maxParticipants}
+                onChange={(change) => setSelection({ ...selection, ...change })}
               />
             </>
           ) : (
-            <EmptyState
-              icon="calendar-remove-outline"
-              title={t('excursions.gone')}
-              message={t('excursions.askGuide')}
-            />
+            <NoExcursions icon="calendar-remove-outline" title={t('excursions.gone')} />
           )
         }
       </Loaded>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { extrasRequests } from '../../api/extras';
-import { EmptyState } from '../../components/EmptyState';
 import { ExcursionOffer } from '../../components/excursions/ExcursionOffer';
+import { NoExcursions } from '../../components/excursions/NoExcursions';
 import { OutingTicket } from '../../components/excursions/OutingTicket';
 import { Loaded } from '../../components/Loaded';
 import { Screen, screenContent } from '../../components/Screen';
@@ -39,13 +39,7 @@ export default function ExcursionsScreen() {
         }
         ListEmptyComponent={
           <Loaded query={query} skeleton={<Skeleton picture={168} />}>
-            {() => (
-              <EmptyState
-                icon="sail-boat"
-                title={t('excursions.none')}
-                message={t('excursions.askGuide')}
-              />
-            )}
+            {() => <NoExcursions icon="sail-boat" title={t('excursions.none')} />}
           </Loaded>
         }
       />

@@ -20,54 +20,60 @@ import { useWords } from '../../hooks/useWords';
 
 export default function ExploreScreen() {
   const { t } = useWords();
-  const list = useRef(null);
-  // Until the visitor asks for something, the screen is for dreaming.
-  const [asked, setAsked] = useState(null);
-  const wish = asked ?? ANY_HOLIDAY;
+  const listRef = useRef(null);
+  // While this is null, the screen shows featured places and themes.
+  const [activeSearch, setActiveSearch] = useState(null);
+  const wish = activeSearch ?? ANY_HOLIDAY;
   const { travellers, from, to } = wish;
   const { query, products, outdated, loadMore } = useSearch(wish);
   const inspiration = useRemote(catalogueRequests.inspiration());
+  const hasFailed = query.isError && products.length === 0;
 
-  function ask(next) {
-    setAsked(next);
-    list.current.scrollToOffset({ offset: 0, animated: false });
+  function applySearch(search) {
+    setActiveSearch(search);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function startOver() {
+  function resetSearch() {
     Keyboard.dismiss();
-    ask(null);
+    applySearch(null);
   }
 
-  const change = (changes) => ask({ ...wish, ...changes });
-  const browse =
-    (kind) =>
-    ({ id, name }) =>
-      change({ topic: { kind, id, name } });
-  const open = ({ id }) =>
+  function refetchAll() {
+    query.refetch();
+    inspiration.refetch();
+  }
+
+  const updateSearch = (changes) => applySearch({ ...wish, ...changes });
+  const selectTopic = (kind, { id, name }) => updateSearch({ topic: { kind, id, name } });
+  const openProduct = ({ id }) =>
     router.push({ pathname: `/product/${id}`, params: { travellers, from, to } });
 
-  const top = (
+  const header = (
     <>
-      {asked ? (
-        <SearchTop wish={wish} onChange={change} onBack={startOver} />
+      {activeSearch ? (
+        <SearchTop wish={wish} onChange={updateSearch} onBack={resetSearch} />
       ) : (
         <FeaturedPlaces
           places={inspiration.data?.places}
           loading={inspiration.isLoading}
-          onChoose={browse('destination')}
+          onChoose={(place) => selectTopic('destination', place)}
         />
       )}
       <Overlap>
-        <SearchCard wish={wish} onChange={change} onFocus={() => ask(wish)} />
-        {!asked && (
+        <SearchCard wish={wish} onChange={updateSearch} onFocus={() => applySearch(wish)} />
+        {!activeSearch && (
           <>
             <ResumeBooking />
-            <ShortlistShelf onOpen={open} />
-            <ThemeShelf themes={inspiration.data?.themes} onChoose={browse('theme')} />
-            <Section title={t('explore.recommended')} />
+            <ShortlistShelf onOpen={openProduct} />
+            <ThemeShelf
+              themes={inspiration.data?.themes}
+              onChoose={(theme) => selectTopic('theme', theme)}
+            />
+            {!hasFailed && <Section title={t('explore.recommended')} />}
           </>
         )}
-        <TypeChips wish={wish} onChange={change} />
+        {!hasFailed && <TypeChips wish={wish} onChange={updateSearch} />}
       </Overlap>
     </>
   );
@@ -75,12 +81,19 @@ export default function ExploreScreen() {
   return (
     <Screen navy scroll={false} offline={t('explore.offline')}>
       <FlatList
-        ref={list}
+        ref={listRef}
         data={products}
-        renderItem={({ item }) => <ResultCard product={item} outdated={outdated} onOpen={open} />}
-        ListHeaderComponent={top}
+        renderItem={({ item }) => (
+          <ResultCard product={item} outdated={outdated} onOpen={openProduct} />
+        )}
+        ListHeaderComponent={header}
         ListFooterComponent={
-          <ResultsEnd query={query} empty={products.length === 0} onStartOver={startOver} />
+          <ResultsEnd
+            query={query}
+            empty={products.length === 0}
+            onRetry={refetchAll}
+            onReset={resetSearch}
+          />
         }
         initialNumToRender={4}
         windowSize={7}

@@ -10,6 +10,7 @@ import { PriceBar } from '../../components/Price';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { BookingStatusPill } from '../../components/trip/BookingStatusPill';
+import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useOnline } from '../../hooks/useOnline';
 import { useTrip } from '../../hooks/usePocket';
 import { usePurchase } from '../../hooks/usePurchase';
@@ -23,7 +24,7 @@ export default function PaymentStatusScreen() {
   const { buy, refusal } = usePurchase('trip');
   const online = useOnline();
   const today = useHomeToday();
-  const owed = outstandingAmount(booking);
+  const amountDue = outstandingAmount(booking);
 
   const payBalance = () =>
     buy({
@@ -31,8 +32,9 @@ export default function PaymentStatusScreen() {
       lines: [
         { label: t('payment.tripPrice'), amount: booking.total_amount },
         { label: t('payment.paidSoFar'), amount: -booking.paid_amount },
-      ],
-      total: owed,
+      ].filter(({ amount }) => amount !== 0),
+      total: amountDue,
+      totalLabel: t('payment.outstanding'),
       options: paymentOptions(booking, today),
       dueDate: booking.balance_due_date,
       done: { message: t('payment.received'), href: '/payments' },
@@ -41,19 +43,20 @@ export default function PaymentStatusScreen() {
   return (
     <Screen
       title={t('payment.status')}
-      offline={owed > 0 ? t('payment.offline') : undefined}
+      offline={amountDue > 0 ? t('payment.offline') : undefined}
       onRefresh={useTripRefresh()}
       footer={
-        owed > 0 && (
+        amountDue > 0 && (
           <PriceBar
             caption={t('payment.outstanding')}
-            amount={owed}
+            amount={amountDue}
             label={t('payment.payNow')}
             disabled={!online}
             onPress={payBalance}
           />
         )
       }>
+      <StaleNotice />
       <ProblemNotice problem={refusal} />
       <Card variant="cream" role="group" aria-label={t('payment.balance')}>
         <Row spread wrap gap="xs">
@@ -70,8 +73,8 @@ export default function PaymentStatusScreen() {
         <FactRow label={t('payment.tripPrice')} value={money(booking.total_amount)} />
         <FactRow label={t('payment.paidSoFar')} value={money(booking.paid_amount)} />
         <Divider color="gold" />
-        <FactRow label={t('payment.outstanding')} value={money(owed)} variant="section" />
-        {owed > 0 && (
+        <FactRow label={t('payment.outstanding')} value={money(amountDue)} variant="section" />
+        {amountDue > 0 && (
           <FactRow
             label={t('payment.due')}
             value={

@@ -11,7 +11,8 @@ import { Loaded } from '../../components/Loaded';
 import { ProblemNotice } from '../../components/Notice';
 import { PriceBar } from '../../components/Price';
 import { Departures } from '../../components/product/Departures';
-import { Films, Presentation } from '../../components/product/Presentation';
+import { Films } from '../../components/product/Films';
+import { Presentation } from '../../components/product/Presentation';
 import { Surroundings } from '../../components/product/Surroundings';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -37,14 +38,15 @@ function Gone() {
   );
 }
 
-function BookBar({ product, choice: { selected, wish } }) {
+function BookBar({ product, choice: { query, selected, wish } }) {
   const { t, date } = useWords();
   const startBooking = useStartBooking();
+  const isUnavailable = Boolean(query.currentData) && !selected;
   return (
     <PriceBar
       caption={selected && t('product.eachOn', { date: date(selected.date, 'short') })}
       amount={selected?.price_each}
-      label={t('product.book')}
+      label={t(isUnavailable ? 'product.unavailable' : 'product.book')}
       disabled={!selected}
       onPress={() =>
         startBooking(product, { departureId: selected?.id, partySize: wish.travellers })

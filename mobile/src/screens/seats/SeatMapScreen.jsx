@@ -5,16 +5,17 @@ import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { extrasRequests } from '../../api/extras';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { LegChoice } from '../../components/extras/LegChoice';
 import { NotOnThisTrip } from '../../components/extras/NotOnThisTrip';
 import { Loaded } from '../../components/Loaded';
 import { Screen, screenContent } from '../../components/Screen';
 import { Cabin } from '../../components/seats/Cabin';
+import { CabinSkeleton } from '../../components/seats/CabinSkeleton';
 import { Legend } from '../../components/seats/Legend';
 import { PartyNotes } from '../../components/seats/PartyNotes';
 import { SeatBar } from '../../components/seats/SeatBar';
-import { Skeleton } from '../../components/Skeleton';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLegSale } from '../../hooks/useLegSale';
 import { useOnline } from '../../hooks/useOnline';
 import { useTrip } from '../../hooks/usePocket';
@@ -33,28 +34,32 @@ function SeatMap({ legs }) {
   const { sitters, found, act } = seating;
   const disabled = !online || !sale.open;
 
+  // On a short screen the button moves to the top bar, so that the first rows are visible.
+  const isShortScreen = useIsShortScreen();
+  const canSeatTogether = Boolean(query.currentData) && sale.open && sitters.length > 1;
+  const togetherButtonProps = {
+    icon: 'account-group-outline',
+    label: t('seats.together'),
+    disabled,
+    onPress: () => act({ type: 'gathered' }),
+  };
+
   return (
     <Screen
       scroll={false}
       title={t('seats.title')}
       subtitle={sale.flight}
       offline={t('seats.offline')}
+      action={canSeatTogether && isShortScreen && <IconButton {...togetherButtonProps} />}
       footer={sale.open && <SeatBar sale={sale} seating={seating} />}>
       <ScrollView ref={pageRef} tabIndex={0} contentContainerStyle={screenContent}>
         <LegChoice sale={sale} texts="seats" onChange={setLegId} />
         <PartyNotes sale={sale} />
-        <Loaded query={query} skeleton={<Skeleton cards={1} picture={120} lines={12} />}>
+        <Loaded query={query} skeleton={<CabinSkeleton />}>
           {(map) => (
             <>
-              {sale.open && sitters.length > 1 && (
-                <Button
-                  compact
-                  variant="secondary"
-                  icon="account-group-outline"
-                  label={t('seats.together')}
-                  disabled={disabled}
-                  onPress={() => act({ type: 'gathered' })}
-                />
+              {canSeatTogether && !isShortScreen && (
+                <Button compact variant="secondary" {...togetherButtonProps} />
               )}
               <Legend layout={map.layout} sitters={sitters} />
               <Cabin

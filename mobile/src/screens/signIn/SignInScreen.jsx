@@ -34,6 +34,7 @@ export default function SignInScreen() {
       request={authRequests.startTraveller}
       home="/trip">
       <Button
+        compact
         variant="quiet"
         label={t('signIn.toStaff')}
         onPress={() => router.push('/staff-sign-in')}

@@ -12,7 +12,14 @@ export default function StaffSignInScreen() {
       title={t('signIn.staffTitle')}
       welcome={t('signIn.staffWelcome')}
       schema={guideSignIn}
-      fields={[{ name: 'email', label: t('signIn.staffEmail'), ...EMAIL_KEYBOARD }]}
+      fields={[
+        {
+          name: 'email',
+          label: t('signIn.staffEmail'),
+          hint: t('signIn.staffEmailHint'),
+          ...EMAIL_KEYBOARD,
+        },
+      ]}
       request={authRequests.startGuide}
       home="/inbox"
     />

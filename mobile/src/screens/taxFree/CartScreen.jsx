@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { GoodsCard } from '../../components/taxFree/GoodsCard';
 import { NeedsFlight } from '../../components/taxFree/NeedsFlight';
-import { priceLine } from '../../components/taxFree/OrderReceipt';
+import { toPriceLine } from '../../components/taxFree/priceLine';
 import { QuotaMeter } from '../../components/taxFree/QuotaMeter';
 import { ShopInvitation } from '../../components/taxFree/ShopInvitation';
 import { useCart } from '../../hooks/useCart';
@@ -20,10 +20,10 @@ function Cart() {
   const cart = useCart();
   const { buy, refusal } = usePurchase('taxfree');
   const { sale, lines, canOrder } = cart;
-  const price = { lines: lines.map(priceLine), total: orderTotal(lines) };
+  const price = { lines: lines.map(toPriceLine), total: orderTotal(lines) };
   const delivery = { flight: sale.leg.flight_no, date: date(sale.day, 'dayMonth') };
 
-  const pay = () =>
+  const startPayment = () =>
     buy({
       order: {
         leg_id: sale.leg.id,
@@ -49,7 +49,7 @@ function Cart() {
               amount={price.total}
               label={t('common.toPayment')}
               disabled={!canOrder || lines.length === 0}
-              onPress={pay}
+              onPress={startPayment}
             />
           </>
         )
@@ -66,7 +66,7 @@ function Cart() {
               {lines.map((line) => (
                 <GoodsCard
                   key={line.id}
-                  removable
+                  isCartLine
                   product={line}
                   disabled={!canOrder}
                   onChange={cart.setQuantity}

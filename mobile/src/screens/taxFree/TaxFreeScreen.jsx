@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { LegChoice } from '../../components/extras/LegChoice';
 import { PriceBar } from '../../components/Price';
 import { Screen } from '../../components/Screen';
+import { GoodsList } from '../../components/taxFree/GoodsList';
 import { NeedsFlight } from '../../components/taxFree/NeedsFlight';
-import { Shelves } from '../../components/taxFree/Shelves';
 import { useCart } from '../../hooks/useCart';
 import { usePocket, useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
@@ -34,7 +34,7 @@ function Shop() {
           onPress={() => router.navigate('/tax-free/cart')}
         />
       }>
-      <Shelves cart={cart}>
+      <GoodsList cart={cart}>
         <LegChoice sale={cart.sale} texts="taxFree" onChange={cart.chooseLeg} />
         {orders > 0 && (
           <Button
@@ -45,7 +45,7 @@ function Shop() {
             onPress={() => router.navigate('/tax-free/orders')}
           />
         )}
-      </Shelves>
+      </GoodsList>
     </Screen>
   );
 }

@@ -16,24 +16,24 @@ import { AlcoholRequest } from './AlcoholRequest';
 import { GoodsCard } from './GoodsCard';
 import { QuotaMeter } from './QuotaMeter';
 
-const ROOM_FOR_TWO = 360;
+const MIN_TWO_COLUMN_WIDTH = 360;
 
-// Alcohol has a shelf of its own, and is on no other.
-const isOn = (shelf, product) =>
-  drinkOf(product) ? shelf === 'alcohol' : [product.category, 'all'].includes(shelf);
+// Alcohol is listed only in its own category, never in 'all'.
+const isInCategory = (category, product) =>
+  drinkOf(product) ? category === 'alcohol' : [product.category, 'all'].includes(category);
 
-const byCategory = (a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category);
+const compareCategories = (a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category);
 
 /** The catalogue by category, under `children`. */
-export function Shelves({ cart, children }) {
+export function GoodsList({ cart, children }) {
   const { t } = useWords();
   const dispatch = usePocketDispatch();
   const { width, fontScale } = useWindowDimensions();
-  const [shelf, setShelf] = useState('all');
+  const [category, setCategory] = useState('all');
   const { catalogue, products, askerId, canOrder, setQuantity } = cart;
-  const twoAcross = width / fontScale >= ROOM_FOR_TWO;
-  const stocked = CATEGORIES.filter((name) =>
-    catalogue.data?.items.some((item) => isOn(name, item)),
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const availableCategories = CATEGORIES.filter((name) =>
+    catalogue.data?.items.some((item) => isInCategory(name, item)),
   );
 
   const header = (
@@ -42,15 +42,15 @@ export function Shelves({ cart, children }) {
       {catalogue.data && (
         <Chips
           label={t('taxFree.category')}
-          options={['all', ...stocked, 'alcohol'].map((value) => ({
+          options={['all', ...availableCategories, 'alcohol'].map((value) => ({
             value,
             label: t(`taxFree.categories.${value}`),
           }))}
-          value={shelf}
-          onChange={setShelf}
+          value={category}
+          onChange={setCategory}
         />
       )}
-      {shelf === 'alcohol' && askerId && (
+      {category === 'alcohol' && askerId && (
         <>
           <QuotaMeter cart={cart} />
           <Button
@@ -65,8 +65,8 @@ export function Shelves({ cart, children }) {
     </Column>
   );
 
-  const nothing = () =>
-    shelf === 'alcohol' && !askerId ? (
+  const renderEmptyState = () =>
+    category === 'alcohol' && !askerId ? (
       <AlcoholRequest disabled={!canOrder} />
     ) : (
       <EmptyState icon="shopping-outline" title={t('taxFree.none')} message={t('taxFree.later')} />
@@ -74,25 +74,30 @@ export function Shelves({ cart, children }) {
 
   return (
     <FlatList
-      key={twoAcross}
-      data={products.filter((product) => isOn(shelf, product)).sort(byCategory)}
-      numColumns={twoAcross ? 2 : 1}
-      columnWrapperStyle={twoAcross ? styles.pair : undefined}
+      key={hasTwoColumns}
+      data={products.filter((product) => isInCategory(category, product)).sort(compareCategories)}
+      numColumns={hasTwoColumns ? 2 : 1}
+      columnWrapperStyle={hasTwoColumns ? styles.row : undefined}
       contentContainerStyle={screenContent}
       initialNumToRender={6}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Loaded query={catalogue} skeleton={<Skeleton picture={120} />}>
-          {nothing}
+          {renderEmptyState}
         </Loaded>
       }
       renderItem={({ item }) => (
-        <GoodsCard product={item} upright={twoAcross} disabled={!canOrder} onChange={setQuantity} />
+        <GoodsCard
+          product={item}
+          vertical={hasTwoColumns}
+          disabled={!canOrder}
+          onChange={setQuantity}
+        />
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { justifyContent: 'space-between' },
+  row: { justifyContent: 'space-between' },
 });

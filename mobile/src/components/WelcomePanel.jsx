@@ -1,0 +1,28 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import welcomeImage from '../../assets/welcome.jpg';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { radii, spacing } from '../theme';
+import { NavyPanel } from './NavyPanel';
+import { Text } from './Text';
+
+/** The navy panel of the signed-out screens. Short screens omit the image so that the form fits. */
+export function WelcomePanel({ title, showImage = true }) {
+  const isShortScreen = useIsShortScreen();
+  return (
+    <NavyPanel gap="lg" style={styles.panel}>
+      {showImage && !isShortScreen && (
+        <Image source={welcomeImage} accessibilityLabel="" style={styles.image} />
+      )}
+      <Text variant={isShortScreen ? 'heading' : 'title'} color={isShortScreen ? 'gold' : 'onNavy'}>
+        {title}
+      </Text>
+    </NavyPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: spacing.none, paddingHorizontal: spacing.lg },
+  image: { aspectRatio: 7 / 3, borderRadius: radii.xl },
+});
