@@ -13,6 +13,12 @@ export const scenes = {
     await shows(app, 'signIn.sendCode');
   },
 
+  async 'sign-in-offline'({ app }) {
+    await app.goOffline();
+    await askForCode(app, { booking_number: '12345678', contact_email: 'kari@example.com' });
+    await shows(app, 'signIn.offline');
+  },
+
   async 'sign-in-refused'({ app, server }) {
     await askForCode(app, await server.makeBooking({ is_group: true }));
     await shows(app, 'errors.unsupported_booking');

@@ -1,3 +1,5 @@
+import { MAX_PARTY } from '@solferd/rules/limits.js';
+
 import { ADULTS, makeProduct } from '../../support/products.js';
 import { wizardIn } from '../../support/wizard.js';
 import { breakDown, DAY_IN_MINUTES, openTile, shows, signedIn, stall } from '../steps.js';
@@ -32,6 +34,21 @@ export const scenes = {
   'wizard-contact': wizardAt('contact'),
   'wizard-summary': wizardAt('summary'),
 
+  async 'wizard-group'(stage) {
+    await openWizard(stage);
+    const wizard = wizardIn(stage.app);
+    for (let partySize = ADULTS.length; partySize <= MAX_PARTY; partySize += 1)
+      await wizard.addTraveller();
+    await shows(stage.app, 'errors.group_booking');
+  },
+
+  async 'wizard-empty-offline'({ app, server }) {
+    await app.open(`/book/${(await makeProduct(server, { places: 1 })).id}`);
+    await shows(app, 'booking.noDepartures');
+    await app.goOffline();
+    await shows(app, 'booking.offline');
+  },
+
   async 'wizard-loading'(stage) {
     await stall(stage, '/products/*/departures');
     await openWizard(stage);
@@ -53,6 +70,22 @@ export const scenes = {
     await signedIn(stage, { departs_in_min: 100 * DAY_IN_MINUTES, outstanding: 1_000_000 });
     await openTile(stage.app, 'payment.status');
     await shows(stage.app, 'payment.receipts');
+  },
+
+  async 'payment-status-empty-offline'(stage) {
+    await signedIn(stage, { outstanding: 2_000_000 });
+    await openTile(stage.app, 'payment.status');
+    await shows(stage.app, 'payment.noReceipts');
+    await stage.app.goOffline();
+    await shows(stage.app, 'payment.offline');
+  },
+
+  async 'payment-checking'(stage) {
+    await scenes['payment-status'](stage);
+    await stage.app.button(stage.app.t('payment.payNow')).click();
+    await breakDown(stage, '/payments{,/**}');
+    await stage.app.pay();
+    await shows(stage.app, 'payment.waiting');
   },
 
   async 'payment-offline'(stage) {

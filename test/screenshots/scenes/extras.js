@@ -1,5 +1,5 @@
 import { FAMILY, GOODS, goodsPurchase, makeExcursion, seatPurchase } from '../../support/extras.js';
-import { breakDown, DAY_IN_MINUTES, openTile, shows, stall } from '../steps.js';
+import { breakDown, DAY_IN_MINUTES, openTile, shows, signedIn, stall } from '../steps.js';
 
 const SEATS = { tile: 'seats.tile', path: '/legs/*/seats' };
 const EXCURSIONS = { tile: 'excursions.title', path: '/excursions' };
@@ -53,6 +53,7 @@ export const scenes = {
     await open(stage, SEATS, { travellers: FAMILY, seat_layout: 'wide' }, fillCabin);
     await press(stage.app, 'seats.together');
     await shows(stage.app, 'seats.count', { count: 3 });
+    await stage.app.page.getByLabel(/^42J,/).waitFor();
   },
 
   async 'seats-offline'(stage) {
@@ -65,6 +66,12 @@ export const scenes = {
   async 'seats-closed'(stage) {
     await open(stage, SEATS, { departs_in_min: 600, home_flight: null }, fillCabin);
     await shows(stage.app, 'seats.looks.taken');
+  },
+
+  async 'seats-empty'(stage) {
+    await signedIn(stage, { seat_layout: null });
+    await stage.app.open('/seats');
+    await shows(stage.app, 'seats.none');
   },
 
   ...unloaded('seats', SEATS),
@@ -136,6 +143,20 @@ export const scenes = {
     });
     await press(stage.app, 'taxFree.orders');
     await shows(stage.app, 'taxFree.ageLimited');
+  },
+
+  async 'tax-free-orders-empty'(stage) {
+    await signedIn(stage);
+    await stage.app.open('/tax-free/orders');
+    await shows(stage.app, 'taxFree.noOrders');
+  },
+
+  async 'tax-free-empty'(stage) {
+    await stage.app.page.route(stage.server.url + TAX_FREE.path, (route) =>
+      route.fulfill({ json: { items: [] } }),
+    );
+    await open(stage, TAX_FREE);
+    await shows(stage.app, 'taxFree.none');
   },
 
   'tax-free-offline': offline('tax-free', 'taxFree.offline'),
