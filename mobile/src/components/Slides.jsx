@@ -9,9 +9,10 @@ import { Row } from './Layout';
 import { Picture } from './Picture';
 import { Text } from './Text';
 
-const SLIDE = { type: 'timing', duration: 300 };
+const SLIDE_ANIMATION = { type: 'timing', duration: 300 };
+const SNAP_MOMENTUM_SECONDS = 0.2;
 
-function leaveScrollingToThePage(pan) {
+function allowVerticalScrolling(pan) {
   pan.activeOffsetX([-spacing.md, spacing.md]);
   pan.config.touchAction = 'pan-y';
 }
@@ -30,7 +31,7 @@ export function Slides({ urls, index, onChange, style, arrowsStyle, children }) 
       </Picture>
     );
 
-  const arrow = (step, icon) => (
+  const renderArrow = (step, icon) => (
     <IconButton
       icon={icon}
       variant="navy"
@@ -46,19 +47,22 @@ export function Slides({ urls, index, onChange, style, arrowsStyle, children }) 
         data={urls}
         renderItem={renderPicture}
         renderWindowSize={3}
-        animation={SLIDE}
-        onConfigurePanGesture={leaveScrollingToThePage}
+        animation={SLIDE_ANIMATION}
+        // The default "page" mode undoes a drag of any length if it ends with zero velocity.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
+        onConfigurePanGesture={allowVerticalScrolling}
         onProgressChange={(progress) => onChange(((Math.round(progress) % count) + count) % count)}
         style={styles.fill}
       />
       {children}
       <Row gap="none" style={[styles.arrows, arrowsStyle]}>
-        {arrow('prev', 'chevron-left')}
+        {renderArrow('prev', 'chevron-left')}
         <Text
           variant="label"
           color="onNavy"
           maxFontSizeMultiplier={1.2}>{`${index + 1}/${count}`}</Text>
-        {arrow('next', 'chevron-right')}
+        {renderArrow('next', 'chevron-right')}
       </Row>
     </View>
   );
