@@ -6,8 +6,8 @@ import { Column } from './Layout';
 const OVERLAP = spacing.xxxl;
 
 /** The navy top of a screen, with round lower corners and room for an `Overlap` below. */
-export function NavyPanel({ style, ...props }) {
-  return <Column style={[styles.panel, style]} {...props} />;
+export function NavyPanel({ compact, style, ...props }) {
+  return <Column style={[styles.panel, compact && styles.compact, style]} {...props} />;
 }
 
 /** A screen's content, with its first card reaching up over the navy panel. */
@@ -23,6 +23,11 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: spacing.xxxl,
     borderBottomRightRadius: spacing.xxxl,
     backgroundColor: colors.navy,
+  },
+  compact: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md + OVERLAP,
   },
   overlap: { marginTop: -OVERLAP, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -5,11 +5,15 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
+const BORDER_WIDTH = 1;
+
 /** A status or small fact. It fills a column's width unless that column aligns it. */
 export function Pill({ label, icon, tone = 'navy', style }) {
-  const { ink, tint } = tones[tone];
+  const { ink, tint, border = 'clear' } = tones[tone];
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: colors[tint] }, style]}>
+    <Row
+      gap="xs"
+      style={[styles.pill, { backgroundColor: colors[tint], borderColor: colors[border] }, style]}>
       {icon && <Icon name={icon} size={15} color={ink} />}
       <Text variant="label" color={ink}>
         {label}
@@ -21,8 +25,9 @@ export function Pill({ label, icon, tone = 'navy', style }) {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md - BORDER_WIDTH,
+    paddingVertical: spacing.xs - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.md,
   },
 });

@@ -11,8 +11,8 @@ import { Text } from './Text';
 function PriceLine({ label, amount }) {
   const { t, money } = useWords();
   return (
-    <Row accessible align="flex-start">
-      <Text grow color="muted">
+    <Row accessible wrap gap="none" align="flex-start" style={styles.line}>
+      <Text color="muted" style={styles.lineLabel}>
         {label}
       </Text>
       <Text variant="strong">{amount === 0 ? t('booking.included') : money(amount)}</Text>
@@ -59,6 +59,8 @@ export function PriceBar({ caption, amount, ...button }) {
 }
 
 const styles = StyleSheet.create({
+  line: { justifyContent: 'flex-end', columnGap: spacing.md },
+  lineLabel: { flexGrow: 1, flexBasis: '55%' },
   price: { maxWidth: '100%' },
   button: { flexGrow: 1 },
 });

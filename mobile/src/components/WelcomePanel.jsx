@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import welcomeImage from '../../assets/welcome.jpg';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
-import { radii, spacing } from '../theme';
+import { radii } from '../theme';
 import { NavyPanel } from './NavyPanel';
 import { Text } from './Text';
 
@@ -11,7 +11,7 @@ import { Text } from './Text';
 export function WelcomePanel({ title, showImage = true }) {
   const isShortScreen = useIsShortScreen();
   return (
-    <NavyPanel gap="lg" style={styles.panel}>
+    <NavyPanel gap="lg" compact>
       {showImage && !isShortScreen && (
         <Image source={welcomeImage} accessibilityLabel="" style={styles.image} />
       )}
@@ -23,6 +23,5 @@ export function WelcomePanel({ title, showImage = true }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: spacing.none, paddingHorizontal: spacing.lg },
   image: { aspectRatio: 7 / 3, borderRadius: radii.xl },
 });

@@ -68,7 +68,7 @@ export const tones = {
   navy: { ink: 'navy', tint: 'navyTint' },
   orange: { ink: 'orangeText', tint: 'orangeTint' },
   good: { ink: 'good', tint: 'goodTint' },
-  warning: { ink: 'warning', tint: 'cream' },
+  warning: { ink: 'warning', tint: 'cream', border: 'gold' },
   bad: { ink: 'bad', tint: 'badTint' },
   plain: { ink: 'navy', tint: 'card' },
   glass: { ink: 'onNavy', tint: 'glass' },

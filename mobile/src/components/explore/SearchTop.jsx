@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useWords } from '../../hooks/useWords';
-import { spacing } from '../../theme';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
 import { NavyPanel } from '../NavyPanel';
@@ -17,7 +15,7 @@ export function SearchTop({ wish, onChange, onBack }) {
   useHardwareBack(onBack);
 
   return (
-    <NavyPanel style={styles.panel}>
+    <NavyPanel compact>
       <Row>
         <IconButton
           icon="arrow-left"
@@ -44,11 +42,3 @@ export function SearchTop({ wish, onChange, onBack }) {
     </NavyPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xxxl + spacing.md,
-  },
-});

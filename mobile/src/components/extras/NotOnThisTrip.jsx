@@ -1,13 +1,13 @@
 import { useWords } from '../../hooks/useWords';
-import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
+import { AskGuideState } from './AskGuideState';
 
-/** Stands in for a screen that sells something on flights, when the trip has none to sell it on. */
+/** Replaces the seat or tax-free screen when the booking has no eligible flight. */
 export function NotOnThisTrip({ title, reason }) {
   const { t } = useWords();
   return (
     <Screen title={title}>
-      <EmptyState icon="airplane-off" title={reason} message={t('trip.notIncluded')} />
+      <AskGuideState icon="airplane-off" title={reason} message={t('trip.notIncluded')} />
     </Screen>
   );
 }

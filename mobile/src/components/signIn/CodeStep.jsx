@@ -73,7 +73,7 @@ export function CodeStep({ title, challenge, resend, home, onBack }) {
         autoFocus
         label={t('signIn.code')}
         hint={t('signIn.codeValidity')}
-        placeholder={'•'.repeat(CODE_LENGTH)}
+        placeholder={'–'.repeat(CODE_LENGTH)}
         value={code}
         onChange={handleCodeChange}
         inputMode="numeric"

@@ -4,9 +4,9 @@ import { useState } from 'react';
 
 import { extrasRequests } from '../../api/extras';
 import { ExcursionCard } from '../../components/excursions/ExcursionCard';
-import { NoExcursions } from '../../components/excursions/NoExcursions';
 import { OutingChoice } from '../../components/excursions/OutingChoice';
 import { outingFacts } from '../../components/excursions/OutingTicket';
+import { AskGuideState } from '../../components/extras/AskGuideState';
 import { Loaded } from '../../components/Loaded';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PriceBar } from '../../components/Price';
@@ -110,7 +110,11 @@ export default function ExcursionScreen() {
               />
             </>
           ) : (
-            <NoExcursions icon="calendar-remove-outline" title={t('excursions.gone')} />
+            <AskGuideState
+              icon="calendar-remove-outline"
+              title={t('excursions.gone')}
+              message={t('excursions.askGuide')}
+            />
           )
         }
       </Loaded>

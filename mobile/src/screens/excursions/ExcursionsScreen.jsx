@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 
 import { extrasRequests } from '../../api/extras';
 import { ExcursionOffer } from '../../components/excursions/ExcursionOffer';
-import { NoExcursions } from '../../components/excursions/NoExcursions';
 import { OutingTicket } from '../../components/excursions/OutingTicket';
+import { AskGuideState } from '../../components/extras/AskGuideState';
 import { Loaded } from '../../components/Loaded';
 import { Screen, screenContent } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -39,7 +39,13 @@ export default function ExcursionsScreen() {
         }
         ListEmptyComponent={
           <Loaded query={query} skeleton={<Skeleton picture={168} />}>
-            {() => <NoExcursions icon="sail-boat" title={t('excursions.none')} />}
+            {() => (
+              <AskGuideState
+                icon="sail-boat"
+                title={t('excursions.none')}
+                message={t('excursions.askGuide')}
+              />
+            )}
           </Loaded>
         }
       />

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Card } from '../../components/Card';
 import { NavyPanel, Overlap } from '../../components/NavyPanel';
 import { NotificationSettings } from '../../components/notifications/NotificationSettings';
@@ -14,7 +12,6 @@ import { WelcomePanel } from '../../components/WelcomePanel';
 import { Mark } from '../../components/Wordmark';
 import { useAccount } from '../../hooks/useAccount';
 import { useWords } from '../../hooks/useWords';
-import { spacing } from '../../theme';
 
 function VisitorProfile() {
   const { t } = useWords();
@@ -33,7 +30,7 @@ function AccountProfile({ account }) {
   const { t } = useWords();
   return (
     <>
-      <NavyPanel style={styles.panel}>
+      <NavyPanel compact>
         <Text variant="overline" color="gold">
           {t('profile.bookings', { context: account.role })}
         </Text>
@@ -60,11 +57,3 @@ export default function ProfileScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xxxl + spacing.md,
-  },
-});

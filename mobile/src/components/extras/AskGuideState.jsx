@@ -3,10 +3,11 @@ import { startOverAt } from '../../utils/navigation';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 
-export function NoExcursions({ icon, title }) {
+/** An `EmptyState` whose button opens Ask a Guide. */
+export function AskGuideState(props) {
   const { t } = useWords();
   return (
-    <EmptyState icon={icon} title={title} message={t('excursions.askGuide')}>
+    <EmptyState {...props}>
       <Button
         variant="secondary"
         icon="chat-outline"
