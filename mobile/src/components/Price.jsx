@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../hooks/useWords';
+import { spacing } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { FactRow } from './FactRow';
