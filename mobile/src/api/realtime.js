@@ -1,13 +1,13 @@
-import { CLOSE_CODES, EVENTS } from '@solferd/rules/events.js';
+import { EVENTS } from '@solferd/rules/events.js';
 
-/** Not from the server: the link tells of its own loss in a frame of this type. */
+/** A local frame type, never sent by the server, that reports a lost connection. */
 export const LINK_LOST = 'link.lost';
 
-const HEARTBEAT = 15_000;
-const FIRST_RETRY = 500;
-const SLOWEST_RETRY = 30_000;
+const HEARTBEAT_INTERVAL_MS = 15_000;
+const INITIAL_BACKOFF_MS = 500;
+const MAX_BACKOFF_MS = 30_000;
 
-function readFrame(text) {
+function parseFrame(text) {
   try {
     const { type, data } = JSON.parse(text);
     return { type, data };
@@ -16,67 +16,76 @@ function readFrame(text) {
   }
 }
 
-function connect(url, { token, onFrame }) {
+function getReconnectDelay(failureCount) {
+  const backoff = Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** failureCount);
+  // Jitter spreads out the reconnects after a server restart.
+  return backoff * (0.5 + Math.random() / 2);
+}
+
+function createConnection(url, { token, onFrame }) {
   let socket;
   let timer;
-  let failures = 0;
-  let ready = false;
+  let failureCount = 0;
+  let isReady = false;
 
-  const write = (type, data) => socket.send(JSON.stringify({ type, data }));
+  const sendFrame = (type, data) => socket.send(JSON.stringify({ type, data }));
 
-  function hangUp() {
+  function closeSocket() {
     clearTimeout(timer);
-    ready = false;
+    isReady = false;
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
 
-  function retryLater(event) {
-    hangUp();
-    // The spread keeps every phone from coming back at once after a server's restart.
-    const wait = Math.min(SLOWEST_RETRY, FIRST_RETRY * 2 ** failures) * (0.5 + Math.random() / 2);
-    failures += 1;
-    timer = setTimeout(open, wait);
-    onFrame({ type: LINK_LOST, data: { refused: event?.code === CLOSE_CODES.signedOut } });
+  function scheduleReconnect() {
+    closeSocket();
+    timer = setTimeout(openSocket, getReconnectDelay(failureCount));
+    failureCount += 1;
+    onFrame({ type: LINK_LOST, data: {} });
   }
 
-  // After one silent beat we ask, and after two the link counts as dead.
-  function watchForSilence() {
+  // Pings after one idle interval, and reconnects after a second.
+  function resetHeartbeat() {
     clearTimeout(timer);
     timer = setTimeout(() => {
-      if (ready) write(EVENTS.ping);
-      timer = setTimeout(retryLater, HEARTBEAT);
-    }, HEARTBEAT);
+      if (isReady) sendFrame(EVENTS.ping);
+      timer = setTimeout(scheduleReconnect, HEARTBEAT_INTERVAL_MS);
+    }, HEARTBEAT_INTERVAL_MS);
   }
 
-  function open() {
+  function handleMessage({ data }) {
+    const frame = parseFrame(data);
+    if (!frame) return;
+    resetHeartbeat();
+    if (frame.type === EVENTS.ready) {
+      isReady = true;
+      failureCount = 0;
+    }
+    if (frame.type !== EVENTS.pong) onFrame(frame);
+  }
+
+  function openSocket() {
     socket = new WebSocket(url);
-    socket.onopen = () => write(EVENTS.auth, { token });
-    socket.onclose = retryLater;
-    socket.onmessage = ({ data }) => {
-      const frame = readFrame(data);
-      if (!frame) return;
-      watchForSilence();
-      if (frame.type === EVENTS.ready) [ready, failures] = [true, 0];
-      if (frame.type !== EVENTS.pong) onFrame(frame);
-    };
-    watchForSilence();
+    socket.onopen = () => sendFrame(EVENTS.auth, { token });
+    socket.onclose = scheduleReconnect;
+    socket.onmessage = handleMessage;
+    resetHeartbeat();
   }
 
-  open();
+  openSocket();
   return {
     send(type, data) {
-      if (ready) write(type, data);
-      return ready;
+      if (isReady) sendFrame(type, data);
+      return isReady;
     },
-    close: hangUp,
+    close: closeSocket,
   };
 }
 
 /**
- * `connect({ token, onFrame })` keeps a link up until its `close()`. Its `send(type, data)`
- * answers whether the frame left.
+ * `connect({ token, onFrame })` keeps a connection open until its `close()`. Its `send(type, data)`
+ * returns whether the frame was sent.
  */
 export const createRealtime = (apiUrl) => ({
-  connect: (options) => connect(`${apiUrl.replace(/^http/, 'ws')}/realtime`, options),
+  connect: (options) => createConnection(`${apiUrl.replace(/^http/, 'ws')}/realtime`, options),
 });

@@ -6,7 +6,7 @@ import { useStore } from 'react-redux';
 
 import { frameOf } from '../store/connection/slice';
 import { selectWanted } from '../store/notifications/slice';
-import { forAccount, refreshWanted } from '../store/pocket';
+import { forAccount, refreshRequested } from '../store/pocket';
 import { selectLanguage } from '../store/settings/slice';
 import { useParts } from './useParts';
 
@@ -37,7 +37,7 @@ export function useAlerts() {
       if (!isNews(alert)) return;
       show(alert);
       // No socket brought the alert, so none has brought what it tells of.
-      store.dispatch(forAccount(alert.account, refreshWanted()));
+      store.dispatch(forAccount(alert.account, refreshRequested()));
     }
 
     const stops = [

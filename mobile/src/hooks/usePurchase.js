@@ -10,6 +10,7 @@ import { purchaseBegun, refusalSeen, selectAwaitsResult } from '../store/payment
  *
  * - `order`: the purpose's fields of `POST /payments`
  * - `title`, `lines` (`{ label, amount }`) and `total`: what Payment shows
+ * - `subtitle`, `photoUrl` and `totalLabel`, all optional: more for Payment to show
  * - `options` (`{ kind, amount }`), where less than the total may be paid
  * - `done`: the `message` after paying, and the `href` that its button opens
  *

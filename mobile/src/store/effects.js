@@ -1,8 +1,10 @@
 import { watchAccounts } from './accounts/effects';
 import { watchChat } from './chat/effects';
-import { watchConnection } from './connection/effects';
+import { watchDeviceState } from './connection/deviceState';
+import { watchSocket } from './connection/socket';
 import { watchGuidebook } from './guidebook/effects';
 import { watchNotifications } from './notifications/effects';
+import { watchPushRegistration } from './notifications/pushRegistration';
 import { watchQueue } from './queue/effects';
 import { watchSettings } from './settings/effects';
 import { watchTrip } from './trip/effects';
@@ -10,11 +12,13 @@ import { watchTrip } from './trip/effects';
 /** What happens by itself. Each takes the listener middleware's `startListening`. */
 export const effects = [
   watchSettings,
-  watchConnection,
+  watchDeviceState,
+  watchSocket,
   watchAccounts,
   watchTrip,
   watchQueue,
   watchChat,
   watchGuidebook,
   watchNotifications,
+  watchPushRegistration,
 ];

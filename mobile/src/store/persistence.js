@@ -1,50 +1,52 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAction } from '@reduxjs/toolkit';
 
+import { createSerialQueue } from '../utils/serialQueue';
 import { savingChanged } from './connection/slice';
-import { entriesOf, isOurKey, serialise, stateFrom } from './storedFormat';
+import { parseEntry, serialiseEntry } from './storedEntry';
+import { assembleState, isAppKey, splitState } from './storedFormat';
 
 export const restored = createAction('persistence/restored');
 
-/** Keeps AsyncStorage in step with the store, writing only the entries that have changed. */
+/** Keeps AsyncStorage in sync with the store, writing only the entries that have changed. */
 export function createPersistence(store) {
-  let written;
-  let lastWrite = Promise.resolve();
-  let nextWrite;
+  const enqueue = createSerialQueue();
+  let storedEntries;
+  let pendingWrite;
 
-  async function write() {
-    nextWrite = undefined;
-    const entries = entriesOf(store.getState());
-    const changed = [...entries].filter(([key, value]) => written.get(key) !== value);
-    const gone = [...written.keys()].filter((key) => !entries.has(key));
-    if (gone.length > 0) await AsyncStorage.multiRemove(gone);
-    if (changed.length > 0)
-      await AsyncStorage.multiSet(changed.map(([key, value]) => [key, serialise(value)]));
-    written = entries;
+  async function writeChanges() {
+    const entries = splitState(store.getState());
+    const changedPairs = [...entries]
+      .filter(([key, value]) => storedEntries.get(key) !== value)
+      .map(([key, value]) => [key, serialiseEntry(value)]);
+    const removedKeys = [...storedEntries.keys()].filter((key) => !entries.has(key));
+    if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
+    if (changedPairs.length > 0) await AsyncStorage.multiSet(changedPairs);
+    storedEntries = entries;
   }
 
-  function report(saving) {
-    if (store.getState().connection.saving !== saving) store.dispatch(savingChanged(saving));
-    return saving;
-  }
-
-  /** Answers, once it has tried, whether the state as it is now has reached the phone's storage. */
-  function flush() {
-    nextWrite ??= lastWrite = lastWrite.then(write).then(
-      () => report(true),
-      () => report(false),
+  async function saveState() {
+    pendingWrite = undefined;
+    const isSaved = await writeChanges().then(
+      () => true,
+      () => false,
     );
-    return nextWrite;
+    if (store.getState().connection.saving !== isSaved) store.dispatch(savingChanged(isSaved));
+    return isSaved;
+  }
+
+  /** Resolves to whether the current state was saved. Calls before a write starts share it. */
+  function flush() {
+    pendingWrite ??= enqueue(saveState);
+    return pendingWrite;
   }
 
   async function restore() {
-    const pairs = await AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter(isOurKey));
-    const state = stateFrom(pairs, store.getState());
-    const entries = entriesOf(state);
-    written = new Map(pairs.map(([key]) => [key, entries.get(key)]));
+    const pairs = await AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter(isAppKey));
+    storedEntries = new Map(pairs.map(([key, text]) => [key, parseEntry(text)]));
     store.subscribe(flush);
-    store.dispatch(restored(state));
+    store.dispatch(restored(assembleState(storedEntries, store.getState())));
   }
 
-  return { flush, restore };
+  return { flush, restore, isRestored: () => storedEntries !== undefined };
 }

@@ -7,7 +7,7 @@ export const forAccount = (account, action) => ({ ...action, meta: { ...action.m
 export const selectPocket = (state, account = state.accounts.activeId) => state.pockets[account];
 
 /** Asks every feature to bring its part of the pocket up to date. */
-export const refreshWanted = createAction('pocket/refreshWanted');
+export const refreshRequested = createAction('pocket/refreshRequested');
 
 /** Empties the pocket of all but its unsent work. */
 export const copiesDropped = createAction('pocket/copiesDropped');

@@ -3,7 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { launch } from '../../store/launch';
+import { restoreStore } from '../../store/launch';
 import { fontFiles } from '../../theme/fonts';
 import { Mishap } from './Mishap';
 
@@ -20,7 +20,7 @@ export function Launch({ children }) {
       return;
     }
     // The phone's own typeface will do if ours fails.
-    Promise.allSettled([dispatch(launch()), loadAsync(fontFiles)]).then(([store]) =>
+    Promise.allSettled([dispatch(restoreStore()), loadAsync(fontFiles)]).then(([store]) =>
       setState(store.status),
     );
   }, [dispatch, state]);

@@ -4,7 +4,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useOnline';
 import { usePocketDispatch } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
-import { copiesDropped, refreshWanted } from '../../store/pocket';
+import { copiesDropped, refreshRequested } from '../../store/pocket';
 import { colors } from '../../theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -18,7 +18,7 @@ export function Mishap({ retry }) {
 
   function fetchAnew() {
     dispatch(copiesDropped());
-    dispatch(refreshWanted());
+    dispatch(refreshRequested());
     retry();
   }
 

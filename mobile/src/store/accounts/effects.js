@@ -6,7 +6,7 @@ import { call } from '../call';
 import { foregroundChanged, onlineChanged } from '../connection/slice';
 import { purchaseClosed } from '../payment/slice';
 import { restored } from '../persistence';
-import { refreshWanted } from '../pocket';
+import { refreshRequested } from '../pocket';
 import { accountAdded, accountRemoved, accountUpdated, selectAccount } from './slice';
 
 /**
@@ -38,7 +38,7 @@ export function watchAccounts(listen) {
   });
 
   listen({
-    actionCreator: refreshWanted,
+    actionCreator: refreshRequested,
     async effect({ meta: { account } }, { dispatch, getState }) {
       if (selectAccount(getState(), account)?.role !== 'guide') return;
       const answer = await dispatch(call(authRequests.account(), account)).catch(() => null);

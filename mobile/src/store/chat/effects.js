@@ -3,10 +3,9 @@ import { EVENTS } from '@solferd/rules/events.js';
 
 import { OWN_THREAD } from '../../api/chat';
 import { problemOf } from '../../api/client';
-import { LINK_LOST } from '../../api/realtime';
 import { selectAccount } from '../accounts/slice';
 import { frameOf } from '../connection/slice';
-import { forAccount, refreshWanted, selectPocket } from '../pocket';
+import { forAccount, refreshRequested, selectPocket } from '../pocket';
 import { EMPTY_POCKET } from '../pockets';
 import { selectGap, selectMessages, threadDropped, threadFailed, threadWanted } from './slice';
 import { fetchMessages, inboxOutdated, takeNews } from './thunks';
@@ -22,11 +21,6 @@ const isNews = isAnyOf(
     EVENTS.threadEscalated,
   ].map(frameOf),
 );
-
-// Where no socket gets through, each failed try is the cue to ask instead.
-const isCue = (action, link) =>
-  refreshWanted.match(action) ||
-  (frameOf(LINK_LOST).match(action) && link?.account === action.meta.account);
 
 const isGuide = (state, account) => selectAccount(state, account)?.role === 'guide';
 const pocketOf = (state, account) => selectPocket(state, account) ?? EMPTY_POCKET;
@@ -68,10 +62,8 @@ export function watchChat(listen) {
   });
 
   listen({
-    matcher: isAnyOf(refreshWanted, frameOf(LINK_LOST)),
-    effect(action, { dispatch, getState, extra }) {
-      if (!isCue(action, extra.link)) return;
-      const { account } = action.meta;
+    actionCreator: refreshRequested,
+    effect({ meta: { account } }, { dispatch, getState }) {
       const key = followedBy(getState(), account);
       if (key) dispatch(forAccount(account, threadWanted({ key })));
       if (isGuide(getState(), account)) renewInbox(dispatch);

@@ -5,7 +5,7 @@ import { failure } from '../../api/client';
 import { guidebookRequests } from '../../api/guidebook';
 import { call } from '../call';
 import { forAccount } from '../pocket';
-import { inTurn } from './keptFiles';
+import { enqueueFileTask } from './keptFiles';
 import { downloadFinished, downloadProgressed } from './slice';
 import { openZip, REFUSED } from './unzip';
 
@@ -21,7 +21,7 @@ const unpack =
     const { destination_id, version, pictures } = manifest;
     const local_path = `guidebook-${randomUUID()}`;
 
-    await inTurn(async () => {
+    await enqueueFileTask(async () => {
       for (const entry of entries) {
         // Phones word a full disk in many ways, and little else stops a write in our own folder.
         await files

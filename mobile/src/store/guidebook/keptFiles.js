@@ -1,14 +1,9 @@
+import { createSerialQueue } from '../../utils/serialQueue';
 import { forAccount } from '../pocket';
 import { downloadDeleted, tripPicturesChanged } from './slice';
 
-let lastTurn = Promise.resolve();
-
-/** Work on files takes turns, so that tidying never meets one that is written but not yet named. */
-export function inTurn(work) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+/** Serial, so that cleanup never deletes a file that is written but not yet in the store. */
+export const enqueueFileTask = createSerialQueue();
 
 const namesIn = ({ guidebook }) => [
   guidebook.download?.local_path,
@@ -19,7 +14,7 @@ const namesIn = ({ guidebook }) => [
 export const removeUnnamedFiles =
   () =>
   (_dispatch, getState, { files, persistence }) =>
-    inTurn(async () => {
+    enqueueFileTask(async () => {
       await persistence.flush();
       const named = Object.values(getState().pockets).flatMap(namesIn);
       const unnamed = (await files.list()).filter((name) => !named.includes(name));
@@ -31,7 +26,7 @@ export const removeUnnamedFiles =
 export const forgetMissingFiles =
   () =>
   (dispatch, getState, { files }) =>
-    inTurn(async () => {
+    enqueueFileTask(async () => {
       const found = await files.list();
       for (const [account, { guidebook }] of Object.entries(getState().pockets)) {
         const { download, tripPictures } = guidebook;

@@ -5,7 +5,7 @@ import { guidebookRequests } from '../../api/guidebook';
 import { call } from '../call';
 import { forAccount, selectPocket } from '../pocket';
 import { EMPTY_POCKET } from '../pockets';
-import { inTurn } from './keptFiles';
+import { enqueueFileTask } from './keptFiles';
 import { tripPicturesChanged } from './slice';
 
 /** The pictures that a pocket's trip shows: those that are `kept`, and those still `missing`. */
@@ -27,7 +27,7 @@ export const keepTripPictures =
       // Asked as a visitor, since the address may be another host's.
       const bytes = new Uint8Array((await dispatch(call(guidebookRequests.picture(url)))).data);
       const format = pictureFormat(bytes);
-      await inTurn(async () => {
+      await enqueueFileTask(async () => {
         if (!format || !current().missing.includes(url)) return;
         const name = `picture-${randomUUID()}.${format}`;
         await files.write(name, bytes);

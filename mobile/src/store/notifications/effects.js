@@ -1,29 +1,18 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { ALERT_TOPICS } from '@solferd/rules/topics.js';
 
-import { isFinal, problemOf } from '../../api/client';
-import { pushRequests } from '../../api/push';
 import { i18n } from '../../i18n';
-import { accountAdded, accountRemoved } from '../accounts/slice';
-import { call } from '../call';
-import { foregroundChanged, onlineChanged, selectOnline } from '../connection/slice';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { accountRemoved } from '../accounts/slice';
+import { foregroundChanged } from '../connection/slice';
 import { restored } from '../persistence';
 import { starToggled } from '../plan/slice';
 import { languageChosen, selectLanguage } from '../settings/slice';
 import { tripReceived } from '../trip/slice';
 import { refreshTrip } from '../trip/thunks';
 import { remindersOf } from './reminders';
-import { permissionRead, selectPermission, selectWanted, topicSwitched } from './slice';
+import { permissionRead, selectWanted, topicSwitched } from './slice';
 
-const RETRY_AFTER = 30_000;
-
-/** Makes each run of `work` wait for the last, so that an older state never lands on a newer. */
-function inTurn(work) {
-  let last = Promise.resolve();
-  return (store) => (last = last.catch(() => {}).then(() => work(store)));
-}
-
-// The permission can be changed in the phone's settings while the app is away.
+// The permission can be changed in the system settings while the app is in the background.
 async function readPermission(_action, { dispatch, getState, extra: { notifications } }) {
   await notifications.nameChannel(
     i18n.t('notifications.channel', { lng: selectLanguage(getState()) }),
@@ -47,21 +36,9 @@ function scheduleReminders({ getState, extra: { notifications } }) {
   );
 }
 
-async function registerPhone({ dispatch, getState, extra: { notifications } }) {
-  const state = getState();
-  if (selectPermission(state) !== 'granted' || !selectOnline(state)) return;
-  for (const { id, role } of state.accounts.all) {
-    const topics = ALERT_TOPICS[role].filter((topic) => selectWanted(state, topic));
-    await dispatch(
-      call(pushRequests.register({ ...(await notifications.pushAddress()), topics }), id),
-    );
-  }
-}
-
 export function watchNotifications(listen) {
-  const schedule = inTurn(scheduleReminders);
-  const register = inTurn(registerPhone);
-  const preferences = [permissionRead, topicSwitched, languageChosen];
+  // Serial, so that an older schedule never replaces a newer one.
+  const enqueue = createSerialQueue();
 
   listen({
     predicate: (action) =>
@@ -70,16 +47,15 @@ export function watchNotifications(listen) {
   });
   listen({ actionCreator: permissionRead, effect: refreshOtherTrips });
   listen({
-    matcher: isAnyOf(...preferences, tripReceived, starToggled, accountRemoved),
-    effect: (_action, store) => schedule(store),
-  });
-  listen({
-    matcher: isAnyOf(...preferences, accountAdded, accountRemoved, onlineChanged),
-    async effect(_action, store) {
-      store.cancelActiveListeners();
-      const failed = () => register(store).catch((error) => !isFinal(problemOf(error)));
-      while (await failed()) await store.delay(RETRY_AFTER);
-    },
+    matcher: isAnyOf(
+      permissionRead,
+      topicSwitched,
+      languageChosen,
+      tripReceived,
+      starToggled,
+      accountRemoved,
+    ),
+    effect: (_action, listenerApi) => enqueue(() => scheduleReminders(listenerApi)),
   });
   listen({
     actionCreator: accountRemoved,

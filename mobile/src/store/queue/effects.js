@@ -1,20 +1,21 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { isFinal, problemOf } from '../../api/client';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { sendMessage } from '../chat/thunks';
 import { onlineChanged, selectOnline } from '../connection/slice';
 import { sendListEdit } from '../lists/thunks';
 import { restored } from '../persistence';
-import { forAccount, refreshWanted, selectPocket } from '../pocket';
+import { forAccount, refreshRequested, selectPocket } from '../pocket';
 import { entryMarked, entryRemoved, queued } from './slice';
 
 // By kind: `(entry, account)` gives a thunk that sends it and stores the server's answer.
 const SENDERS = { message: sendMessage, listEdit: sendListEdit };
 
-const RETRY_AFTER = 5000;
+const RETRY_DELAY_MS = 5000;
 
-/** Sends one account's entries in order. Answers false if one must be tried again later. */
-async function drain(account, { dispatch, getState, extra }) {
+/** Sends one account's entries in order. Returns false if one must be retried later. */
+async function drainQueue(account, { dispatch, getState, extra }) {
   const next = () => selectPocket(getState(), account)?.queue.find((entry) => !entry.refusal);
   for (let entry = next(); entry && selectOnline(getState()); entry = next()) {
     const { client_id, kind } = entry;
@@ -32,16 +33,22 @@ async function drain(account, { dispatch, getState, extra }) {
 }
 
 export function watchQueue(listen) {
-  const turns = {};
+  // One serial queue for each account, so that no entry is in flight twice.
+  const serialQueues = {};
+
+  async function drainAllQueues(listenerApi) {
+    const results = listenerApi.getState().accounts.all.map(({ id }) => {
+      serialQueues[id] ??= createSerialQueue();
+      return serialQueues[id](() => drainQueue(id, listenerApi));
+    });
+    return (await Promise.all(results)).every(Boolean);
+  }
 
   listen({
-    matcher: isAnyOf(queued, restored, onlineChanged, refreshWanted),
-    async effect(_action, store) {
-      store.cancelActiveListeners();
-      const takeTurn = ({ id }) =>
-        (turns[id] = Promise.resolve(turns[id]).then(() => drain(id, store)));
-      const drainAll = () => Promise.all(store.getState().accounts.all.map(takeTurn));
-      while ((await drainAll()).includes(false)) await store.delay(RETRY_AFTER);
+    matcher: isAnyOf(queued, restored, onlineChanged, refreshRequested),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      while (!(await drainAllQueues(listenerApi))) await listenerApi.delay(RETRY_DELAY_MS);
     },
   });
 }

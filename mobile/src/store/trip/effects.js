@@ -3,7 +3,7 @@ import { latestRevision } from '@solferd/rules/lists.js';
 
 import { selectAccount } from '../accounts/slice';
 import { frameOf } from '../connection/slice';
-import { refreshWanted, selectPocket } from '../pocket';
+import { refreshRequested, selectPocket } from '../pocket';
 import { languageChosen } from '../settings/slice';
 import { refreshTrip, refreshWeather } from './thunks';
 
@@ -11,7 +11,7 @@ const BURST = 150;
 
 export function watchTrip(listen) {
   listen({
-    actionCreator: refreshWanted,
+    actionCreator: refreshRequested,
     async effect({ meta: { account } }, { dispatch, getState }) {
       if (selectAccount(getState(), account)?.role !== 'traveller') return;
       await dispatch(refreshTrip(account));
