@@ -13,7 +13,11 @@ export const purchaseSlice = createSlice({
   name: 'purchase',
   initialState: NOTHING,
   reducers: {
-    purchaseBegun: (_purchase, { payload: current }) => ({ ...NOTHING, current }),
+    purchaseBegun(purchase, { payload: current }) {
+      // An unsent request can still arrive, so the same purchase keeps its idempotency key.
+      const isSamePurchase = JSON.stringify(current) === JSON.stringify(purchase.current);
+      return { ...NOTHING, current, attempt: isSamePurchase ? purchase.attempt : null };
+    },
     attemptChanged(purchase, { payload: changes }) {
       purchase.attempt = { ...purchase.attempt, ...changes };
       purchase.problem = changes.state === 'unsent' ? { code: 'payment_not_sent' } : null;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { checkoutRequests } from '../../api/checkout';
-import { isFinal, problemOf } from '../../api/client';
+import { failure, isFinal, problemOf } from '../../api/client';
 import { haptics } from '../../utils/haptics';
 import { selectAccount } from '../accounts/slice';
 import { adoptSession } from '../accounts/thunks';
@@ -12,30 +12,34 @@ import { selectLanguage } from '../settings/slice';
 import { refreshTrip } from '../trip/thunks';
 import { attemptChanged, attemptFailed, purchasePaid, purchaseRefused } from './slice';
 
-// After these the same purchase can simply be tried again. Other refusals need a new choice.
-const PASSING = ['hold_lapsed', 'payment_under_way', 'invalid_request'];
+// After these the same purchase can be retried. Other 4xx codes require a new purchase.
+const RETRYABLE_CODES = ['hold_lapsed', 'payment_under_way', 'invalid_request'];
 
-function payerOf(state, vault) {
+const isCurrentAttempt = (state, key) => state.purchase.attempt?.key === key;
+
+function getPayer(state, vault) {
   const { current, attempt } = state.purchase;
   const tokenKey = attempt.tokenKey ?? selectAccount(state, current.account)?.tokenKey;
   return { token: vault.get(tokenKey), language: selectLanguage(state) };
 }
 
-/** For a problem that came before any charge. */
-const refuse = (problem) => (dispatch, getState) => {
-  const purpose = getState().purchase.current?.order.purpose;
+const rejectAttempt = (problem) => (dispatch, getState) => {
   haptics.failure();
-  if (!isFinal(problem) || PASSING.includes(problem.code)) return dispatch(attemptFailed(problem));
+  if (!isFinal(problem) || RETRYABLE_CODES.includes(problem.code)) {
+    dispatch(attemptFailed(problem));
+    return;
+  }
+  const purpose = getState().purchase.current?.order.purpose;
   dispatch(everythingOutdated());
-  return dispatch(purchaseRefused({ ...problem, purpose }));
+  dispatch(purchaseRefused({ ...problem, purpose }));
 };
 
-/** Signs a visitor in to the booking that they have paid for, and answers its account. */
+/** Signs a visitor in to the booking that they have paid for, and returns its account id. */
 const collectSession =
   () =>
   async (dispatch, getState, { send, vault }) => {
     try {
-      const { data } = await send(checkoutRequests.collectSession(), payerOf(getState(), vault));
+      const { data } = await send(checkoutRequests.collectSession(), getPayer(getState(), vault));
       await dispatch(adoptSession(data));
       return data.account.id;
     } catch (error) {
@@ -44,72 +48,87 @@ const collectSession =
     }
   };
 
-const takeResult = (key, result) => async (dispatch, getState) => {
+const completePurchase = () => async (dispatch, getState) => {
   const { current, attempt } = getState().purchase;
-  if (attempt?.key !== key) return;
+  const account = current.checkout ? await dispatch(collectSession()) : current.account;
+  if (account) await dispatch(refreshTrip(account));
+  // A concurrent lookup can have completed it, and another purchase can have begun since.
+  if (!isCurrentAttempt(getState(), attempt.key)) return;
+  haptics.success();
+  dispatch(forAccount(account, purchasePaid({ ...current, account, amount: attempt.amount })));
+  dispatch(everythingOutdated());
+};
+
+/** A `result` with none of the three statuses leaves the attempt open. */
+const applyResult = (key, result) => async (dispatch, getState) => {
+  if (!isCurrentAttempt(getState(), key)) return;
   if (result.status === 'pending') {
     dispatch(attemptChanged({ approval_url: result.approval_url }));
   } else if (result.status === 'failed') {
     haptics.failure();
     dispatch(attemptFailed({ code: result.reason, declined: true }));
-  } else {
-    const account = current.checkout ? await dispatch(collectSession()) : current.account;
-    if (account) await dispatch(refreshTrip(account));
-    haptics.success();
-    dispatch(forAccount(account, purchasePaid({ ...current, account, amount: attempt.amount })));
-    dispatch(everythingOutdated());
+  } else if (result.status === 'succeeded') {
+    await dispatch(completePurchase());
   }
 };
 
-/** Asks the server about the open attempt. `how` is the payment client's 'lookUp' or 'cancel'. */
+/** Asks the server about the open attempt. `method` is the payment client's 'lookUp' or 'cancel'. */
 export const settleAttempt =
-  (how) =>
+  (method) =>
   async (dispatch, getState, { payments, vault }) => {
     const { key } = getState().purchase.attempt;
     try {
-      await dispatch(takeResult(key, await payments[how](payerOf(getState(), vault), key)));
+      await dispatch(applyResult(key, await payments[method](getPayer(getState(), vault), key)));
     } catch (error) {
-      if (!isFinal(problemOf(error))) throw error;
-      if (getState().purchase.attempt?.key === key) dispatch(attemptChanged({ state: 'unsent' }));
+      const problem = problemOf(error);
+      if (!isFinal(problem)) throw error;
+      if (!isCurrentAttempt(getState(), key)) return;
+      // Only a 404 shows that nothing was charged. A 401 says nothing about the payment.
+      if (problem.code === 'not_found') dispatch(attemptChanged({ state: 'unsent' }));
+      else dispatch(rejectAttempt(problem));
     }
   };
 
-// An unsent attempt keeps its key, in case its request is still on its way.
+/** Saves the attempt and its idempotency key. An unsent attempt keeps its key and checkout token. */
 const openAttempt =
   (amount) =>
   async (dispatch, getState, { vault, persistence }) => {
     const { current, attempt } = getState().purchase;
-    const started =
-      current.checkout &&
-      !attempt &&
-      (await dispatch(call(checkoutRequests.start(current.checkout))));
-    const token = started ? vault.add(started.data.checkout_token) : {};
-    dispatch(
-      attemptChanged({ key: randomUUID(), tokenKey: token.key, ...attempt, amount, state: 'open' }),
-    );
-    await token.saved;
-    return (await persistence.flush()) ? null : { code: 'not_saved' };
+    const changes = { key: attempt?.key ?? randomUUID(), amount, state: 'open' };
+    if (current.checkout && !attempt) {
+      const { data } = await dispatch(call(checkoutRequests.start(current.checkout)));
+      const token = vault.add(data.checkout_token);
+      dispatch(attemptChanged({ ...changes, tokenKey: token.key }));
+      await token.saved;
+    } else {
+      dispatch(attemptChanged(changes));
+    }
+    if (!(await persistence.flush())) throw failure({ code: 'not_saved' });
   };
 
-/** The card goes straight to the payment client, and is never part of an action. */
-export const pay =
+/** `card` goes straight to the payment client, and is never part of an action. */
+export const submitPayment =
   (amount, card) =>
   async (dispatch, getState, { payments, vault }) => {
-    const obstacle = await dispatch(openAttempt(amount)).catch(problemOf);
-    if (obstacle) return dispatch(refuse(obstacle));
+    const unsentAttempt = getState().purchase.attempt;
+    try {
+      await dispatch(openAttempt(amount));
+    } catch (error) {
+      dispatch(rejectAttempt(problemOf(error)));
+      return;
+    }
 
     const { current, attempt } = getState().purchase;
-    let result;
+    const body = { ...current.order, amount, card };
     try {
-      result = await payments.pay(payerOf(getState(), vault), attempt.key, {
-        ...current.order,
-        amount,
-        card,
-      });
+      const result = await payments.pay(getPayer(getState(), vault), attempt.key, body);
+      await dispatch(applyResult(attempt.key, result));
     } catch (error) {
-      // With no clear "no", the attempt stays open, and is looked up until its result is known.
+      if (!isCurrentAttempt(getState(), attempt.key)) return;
       const problem = problemOf(error);
-      return problem.status < 500 && problem.code !== 'key_reused' && dispatch(refuse(problem));
+      // 'key_reused' means that the unsent attempt arrived after all, with its own amount.
+      if (problem.code === 'key_reused') dispatch(attemptChanged({ amount: unsentAttempt.amount }));
+      // After a 5xx or no response, the attempt stays open until a lookup finds its result.
+      else if (problem.status < 500) dispatch(rejectAttempt(problem));
     }
-    return dispatch(takeResult(attempt.key, result));
   };
