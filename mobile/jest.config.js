@@ -17,7 +17,10 @@ const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/setup.js',
+    '<rootDir>/test/support/failOnConsole.js',
+  ],
   // Jest has no XMLHttpRequest, so axios calls the test server through Node.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],

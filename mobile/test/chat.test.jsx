@@ -2,17 +2,16 @@ import { EVENTS } from '@solferd/rules/events.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { chatRequests, OWN_THREAD } from '../src/api/chat';
-import { api, travellerSession } from './support/api';
+import { api, createTravellerSession } from './support/api';
 import { renderApp } from './support/renderApp';
 
 test('a message goes by socket, and what the socket missed is fetched', async () => {
-  const session = await travellerSession({ departs_in_min: -3000 });
+  const session = await createTravellerSession({ departs_in_min: -3000 });
   const headers = { Authorization: `Bearer ${session.token}` };
   const store = (message) =>
     act(async () => (await api.post('/thread/messages', message, { headers })).data);
   const { realtime } = await renderApp({ session, path: '/ask' });
   const emit = (type, data) => act(async () => realtime.emit(type, data));
-  await emit(EVENTS.ready);
   await screen.findByText('What can we help with?');
 
   fireEvent.changeText(screen.getByLabelText('Write a message'), 'Is the pool heated?');

@@ -1,7 +1,9 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { Provider } from 'react-redux';
 
 import '../index';
+import { stopStore } from './support/stopStore';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
@@ -12,4 +14,8 @@ test("the production entry mounts with the phone's own parts, and reaches Sign I
   await userEvent.press(await screen.findByRole('tab', { name: 'My Trip' }));
 
   expect(await screen.findByLabelText('Booking number')).toBeOnTheScreen();
+
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  screen.unmount();
+  stopStore(store);
 });

@@ -1,43 +1,39 @@
 import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
 import { formatSize, MAX_GUIDEBOOK_BYTES } from '@solferd/rules/guidebook.js';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { router } from 'expo-router';
 import JSZip from 'jszip';
 
 import { failure, UNREACHABLE } from '../src/api/client';
+import { Picture } from '../src/components/Picture';
 import { files } from '../src/device/files';
 import { accountRemoved } from '../src/store/accounts/slice';
 import { openZip } from '../src/store/guidebook/unzip';
 import { selectPocket } from '../src/store/pocket';
-import { api, travellerSession } from './support/api';
+import { createSessionApi, createTravellerSession } from './support/api';
 import { disk, Paths } from './support/fileSystem';
-import { renderApp } from './support/renderApp';
+import { openPath, renderApp } from './support/renderApp';
 
 jest.mock('expo-file-system', () => require('./support/fileSystem'));
 
 beforeEach(disk.install);
 afterEach(disk.uninstall);
 
-const partsOf = (store) => store.dispatch((_dispatch, _getState, parts) => parts);
+async function openGuidebook(options) {
+  const session = await createTravellerSession();
+  const app = await renderApp({ session, path: '/guide', ...options });
+  const getGuidebook = () => selectPocket(app.store.getState()).guidebook;
+  await waitFor(() => expect(Object.keys(getGuidebook().tripPictures)).toHaveLength(2));
+  return { app, session, getGuidebook };
+}
 
-async function openGuidebook() {
-  const session = await travellerSession();
-  const app = await renderApp({ session, path: '/guide' });
-  const headers = { Authorization: `Bearer ${session.token}` };
-  const { size_bytes } = (await api.get('/guidebook', { headers })).data;
-  const kept = () => selectPocket(app.store.getState()).guidebook;
-  await waitFor(() => expect(Object.keys(kept().tripPictures)).toHaveLength(2));
-
-  async function restart({ offline, path }) {
-    const { store } = app.restart();
-    if (offline) partsOf(store).send = async () => dropConnection();
-    await screen.findAllByRole('heading');
-    if (path) await act(async () => router.navigate(path));
-    return { store };
-  }
-  return { store: app.store, restart, session, kept, size: size_bytes };
+async function restartAtGuidebook(app, options) {
+  const restarted = app.restart(options);
+  await screen.findByRole('timer');
+  await openPath('/guide');
+  return restarted;
 }
 
 const pressDownload = async () =>
@@ -45,92 +41,110 @@ const pressDownload = async () =>
 
 const findMagazine = () => screen.findByRole('radio', { name: 'Beaches' });
 
-const folders = async () => (await files.list()).filter((name) => name.startsWith('guidebook'));
+const listDownloads = async () =>
+  (await files.list()).filter((name) => name.startsWith('guidebook'));
 
-/** Lets each of `faults` in turn spoil the bytes of one download. */
-function spoilDownloads(store, faults) {
-  const extra = partsOf(store);
-  const { send } = extra;
-  extra.send = async (request, caller) => {
-    const answer = await send(request, caller);
-    const fault = request.url === '/guidebook/zip' && faults.shift();
-    return fault ? { ...answer, data: fault(answer.data) } : answer;
-  };
-}
+/** An interceptor that applies one of `faults` to the bytes of each download, in order. */
+const injectFaults = (faults) => async (request, forward) => {
+  const response = await forward();
+  const fault = request.url === '/guidebook/zip' && faults.shift();
+  return fault ? { ...response, data: fault(response.data) } : response;
+};
 
-const cutShort = (bytes) => bytes.subarray(0, bytes.length / 2);
-const flipOneByte = (bytes) => bytes.map((byte, at) => (at === bytes.length >> 1 ? ~byte : byte));
+const truncateBytes = (bytes) => bytes.subarray(0, bytes.length / 2);
+const flipMiddleByte = (bytes) =>
+  bytes.map((byte, index) => (index === Math.floor(bytes.length / 2) ? ~byte : byte));
 function dropConnection() {
   throw failure({ code: UNREACHABLE });
 }
 
-test("case 17: after the app's folder has moved, the guide's text and pictures open offline", async () => {
-  const { restart } = await openGuidebook();
+const OFFLINE = { interceptRequest: async () => dropConnection() };
+
+test("case 17: after the app's directory has moved, the guide's text and pictures open offline", async () => {
+  const { app } = await openGuidebook();
   await pressDownload();
   await findMagazine();
 
+  app.stop();
   disk.move();
-  await restart({ offline: true, path: '/guide' });
+  await restartAtGuidebook(app, OFFLINE);
 
   expect(await screen.findByText(/^Beaches.*01$/)).toBeOnTheScreen();
-  const paths = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri.slice(7));
+  const paths = screen
+    .UNSAFE_getAllByType(Picture)
+    .map((picture) => fileURLToPath(picture.findByType(Image).props.source.uri));
   expect(paths.length).toBeGreaterThan(2);
   expect(paths.filter((path) => !existsSync(path))).toEqual([]);
 });
 
-test('a download that fails is tried three times, and leaves nothing behind', async () => {
-  const { store } = await openGuidebook();
-  const faults = [dropConnection, cutShort, flipOneByte, dropConnection];
-  spoilDownloads(store, faults);
+test('a download that fails is tried three times, and leaves no files', async () => {
+  const faults = [dropConnection, truncateBytes, flipMiddleByte];
+  await openGuidebook({ interceptRequest: injectFaults(faults) });
 
   await pressDownload();
-  await screen.findByText(/The download was damaged/);
-  expect([faults.length, await folders()]).toEqual([1, []]);
+
+  expect(await screen.findByText(/The download was damaged/)).toBeOnTheScreen();
+  expect(faults).toEqual([]);
+  expect(await listDownloads()).toEqual([]);
+});
+
+test('a download that fails once succeeds on its retry', async () => {
+  await openGuidebook({ interceptRequest: injectFaults([dropConnection]) });
 
   await pressDownload();
+
   await findMagazine();
-  expect(await folders()).toHaveLength(1);
+  expect(await listDownloads()).toHaveLength(1);
 });
 
 test('full storage names the size needed, whether it shows before the download or midway', async () => {
-  const { size, kept } = await openGuidebook();
-  const needs = `The guide needs ${formatSize(size, 'en')} of free space.`;
+  const { session, getGuidebook } = await openGuidebook();
+  const { size_bytes } = (await createSessionApi(session).get('/guidebook')).data;
+  const expectedMessage = `The guide needs ${formatSize(size_bytes, 'en')} of free space.`;
 
-  Paths.availableDiskSpace = size - 1;
+  Paths.availableDiskSpace = size_bytes - 1;
   await pressDownload();
-  await screen.findByText(needs, { exact: false });
+  await screen.findByText(expectedMessage, { exact: false });
 
   Paths.availableDiskSpace = null;
   disk.largestWrite = 100;
   await pressDownload();
-  await screen.findByText(needs, { exact: false });
-  await waitFor(async () => expect(await folders()).toEqual([]));
-  expect(kept().download).toBeNull();
+  await screen.findByText(expectedMessage, { exact: false });
+  await waitFor(async () => expect(await listDownloads()).toEqual([]));
+  expect(getGuidebook().download).toBeNull();
 });
 
-test("a crash's leftovers go at the next start, and a booking's files when it signs out", async () => {
-  const { restart, session } = await openGuidebook();
+test('the files of an interrupted download are removed at the next start', async () => {
+  const { app } = await openGuidebook();
+  const expectedNames = await files.list();
+
+  app.stop();
+  await files.write('guidebook-partial/manifest.json', Buffer.from('{'));
+  app.restart(OFFLINE);
+
+  await waitFor(async () => expect(await files.list()).toEqual(expectedNames));
+});
+
+test("a booking's files are removed when it signs out", async () => {
+  const { app, session } = await openGuidebook();
   await pressDownload();
   await findMagazine();
-  const inUse = await files.list();
 
-  await files.write('guidebook-half-done/manifest.json', Buffer.from('{'));
-  const { store } = await restart({ offline: true });
-  await waitFor(async () => expect(await files.list()).toEqual(inUse));
+  await act(async () => app.store.dispatch(accountRemoved(session.account.id)));
 
-  await act(async () => store.dispatch(accountRemoved(session.account.id)));
   await waitFor(async () => expect(await files.list()).toEqual([]));
 });
 
 test('a copy that can no longer be read is removed, and the download is offered again', async () => {
-  const { restart, kept } = await openGuidebook();
+  const { app, getGuidebook } = await openGuidebook();
   await pressDownload();
   await findMagazine();
 
-  await files.write(`${kept().download.local_path}/manifest.json`, Buffer.from('{'));
-  await restart({ path: '/guide' });
+  await files.write(`${getGuidebook().download.local_path}/manifest.json`, Buffer.from('{'));
+  await restartAtGuidebook(app);
+
   await screen.findByText(/The download was damaged/);
-  await waitFor(async () => expect(await folders()).toEqual([]));
+  await waitFor(async () => expect(await listDownloads()).toEqual([]));
 });
 
 test.each([

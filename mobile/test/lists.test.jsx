@@ -1,10 +1,10 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { api, travellerSession } from './support/api';
+import { api, createTravellerSession } from './support/api';
 import { renderApp } from './support/renderApp';
 
 test("an item that is added with the keyboard's key, and then ticked, reaches the server", async () => {
-  const session = await travellerSession();
+  const session = await createTravellerSession();
   await renderApp({ session, path: '/lists' });
 
   const field = await screen.findByLabelText('New item');

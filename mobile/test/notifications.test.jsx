@@ -3,11 +3,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { notifications as phone } from '../src/device/notifications';
 import { accountRemoved } from '../src/store/accounts/slice';
-import { adoptSession } from '../src/store/accounts/thunks';
 import { languageChosen } from '../src/store/settings/slice';
-import { refreshTrip } from '../src/store/trip/thunks';
-import { travellerSession } from './support/api';
-import { renderApp } from './support/renderApp';
+import { createTravellerSession } from './support/api';
+import { renderApp, signIn } from './support/renderApp';
 
 const watched = (permission) => ({
   ...phone,
@@ -18,17 +16,16 @@ const watched = (permission) => ({
   onPush: jest.fn(phone.onPush),
 });
 
-async function withTwoBookings(path) {
+async function renderWithTwoBookings(path) {
   const notifications = watched('granted');
-  const [other, active] = [await travellerSession(), await travellerSession()];
+  const [other, active] = [await createTravellerSession(), await createTravellerSession()];
   const app = await renderApp({ session: other, notifications, path });
-  await act(() => app.store.dispatch(adoptSession(active)));
-  await act(() => app.store.dispatch(refreshTrip(active.account.id)));
+  await signIn(app, active);
   return { ...app, notifications, other: other.account.id, active: active.account.id };
 }
 
 test('an alert shows once by socket and push, and not if it is switched off or signed out', async () => {
-  const { notifications, realtime, active, other } = await withTwoBookings('/profile');
+  const { notifications, realtime, active, other } = await renderWithTwoBookings('/profile');
   const alert = (id) => ({ id, topic: 'travel', path: '/flights' });
   const bySocket = (id) =>
     act(async () => realtime.emit(EVENTS.alert, { ...alert(id), texts: { en: { title: id } } }));
@@ -52,7 +49,7 @@ test('an alert shows once by socket and push, and not if it is switched off or s
 });
 
 test('reminders cover every booking, and follow sign-outs, the language and their switch', async () => {
-  const { notifications, store, active, other } = await withTwoBookings('/profile');
+  const { notifications, store, active, other } = await renderWithTwoBookings('/profile');
   const scheduled = (field) =>
     new Set(notifications.schedule.mock.lastCall[0].map((reminder) => reminder[field]));
   expect(scheduled('account')).toEqual(new Set([active, other]));
@@ -69,7 +66,7 @@ test('reminders cover every booking, and follow sign-outs, the language and thei
 
 test('permission is asked only from the offer, and a refusal leaves the countdown', async () => {
   const notifications = watched('askable');
-  await renderApp({ session: await travellerSession(), notifications, path: '/trip' });
+  await renderApp({ session: await createTravellerSession(), notifications, path: '/trip' });
   expect(notifications.askPermission).not.toHaveBeenCalled();
 
   await userEvent.press(screen.getByRole('button', { name: 'Turn on notifications' }));
@@ -79,7 +76,7 @@ test('permission is asked only from the offer, and a refusal leaves the countdow
 });
 
 test('a tap that starts the app opens its screen in its own booking', async () => {
-  const { notifications, other, restart } = await withTwoBookings();
+  const { notifications, other, restart } = await renderWithTwoBookings();
   notifications.onTap = (open) => open({ account: other, path: '/plan' });
 
   const { store } = await restart();

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as shapes from '../src/components/seats/SeatShape';
-import { travellerSession } from './support/api';
+import { createTravellerSession } from './support/api';
 import { renderApp } from './support/renderApp';
 
 const seat = (code) => screen.findByLabelText(new RegExp(`^${code},`));
 
 test('a tap redraws only the seats that changed', async () => {
   const drawing = jest.spyOn(shapes, 'SeatShape');
-  await renderApp({ session: await travellerSession(), path: '/seats' });
+  await renderApp({ session: await createTravellerSession(), path: '/seats' });
 
   async function redrawnBy(code) {
     const target = await seat(code);

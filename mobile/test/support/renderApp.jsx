@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render } from '@testing-library/react-native';
+import { EVENTS } from '@solferd/rules/events.js';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { createPayments } from '../../src/api/payments';
 import { DatePicker } from '../../src/device/DatePicker';
@@ -9,24 +11,31 @@ import { MapView } from '../../src/device/MapView';
 import { notifications } from '../../src/device/notifications';
 import { sharing } from '../../src/device/sharing';
 import { createRoot } from '../../src/Root';
-import * as stores from '../../src/store';
+import * as storeModule from '../../src/store';
 import { adoptSession } from '../../src/store/accounts/thunks';
-import { refreshTrip } from '../../src/store/trip/thunks';
+import { selectPocket } from '../../src/store/pocket';
 import { createEmitter } from './emitter';
+import { resetRoutes } from './routes';
+import { createMemorySecrets } from './secrets';
+import { stopStore } from './stopStore';
 
-function secretsInMemory() {
-  const kept = new Map();
-  return {
-    get: async (key) => kept.get(key) ?? null,
-    set: async (key, value) => kept.set(key, value),
-    remove: async (key) => kept.delete(key),
-  };
+let runningApp;
+
+afterEach(() => runningApp?.stop());
+
+function installInterceptor(store, interceptRequest) {
+  const extra = store.dispatch((_dispatch, _getState, extraArgument) => extraArgument);
+  const { send } = extra;
+  extra.send = (request, caller) => interceptRequest(request, () => send(request, caller));
 }
 
-function launch(parts) {
+function startApp({ interceptRequest, ...parts }) {
+  // A real server responds at any time, so `act` cannot enclose every state update.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   const apiUrl = process.env.API_URL;
   const realtime = createEmitter();
-  const createStore = jest.spyOn(stores, 'createStore');
+  const createStore = jest.spyOn(storeModule, 'createStore');
   const Root = createRoot({
     apiUrl,
     realtime,
@@ -39,29 +48,47 @@ function launch(parts) {
     ...parts,
   });
   const store = createStore.mock.results.at(-1).value;
+  if (interceptRequest) installInterceptor(store, interceptRequest);
+  resetRoutes();
+  const view = render(<Root />, { wrapper: View });
 
-  const view = render(<Root />);
-  return { store, realtime, view };
+  runningApp = {
+    stop() {
+      runningApp = undefined;
+      view.unmount();
+      stopStore(store);
+    },
+  };
+  return { store, realtime, remount: () => view.rerender(<Root key="remounted" />) };
+}
+
+export const openPath = (path) => act(async () => router.navigate(path));
+
+/** Signs in, connects the socket and, for a traveller, waits for the trip. */
+export async function signIn({ store, realtime }, session) {
+  await act(() => store.dispatch(adoptSession(session)));
+  await act(async () => realtime.emit(EVENTS.ready));
+  if (session.account.role === 'traveller')
+    await waitFor(() => expect(selectPocket(store.getState()).trip.data).not.toBeNull());
 }
 
 /**
- * Starts a fresh install against the test server, signed in if given a `session`, and opens `path`.
- * Other options replace the phone's parts. Answers the `store`, the `realtime` emitter, and
- * `restart`, which starts the app again on what it has stored.
+ * Starts a fresh install against the test server, signs in with `session` if given, and opens
+ * `path`. `interceptRequest(request, forward)` handles each API request, and other options replace
+ * the phone's parts. Returns the `store`, the `realtime` emitter, `remount()`, `stop()`, and
+ * `restart(options)`, which stops the app and starts it again from its storage.
  */
 export async function renderApp({ session, path, ...parts } = {}) {
   await AsyncStorage.clear();
-  const phone = { secrets: secretsInMemory(), ...parts };
-  const { store, realtime, view } = await launch(phone);
-  await view.findByRole('tab', { name: 'Profile' });
-  if (session) await act(() => store.dispatch(adoptSession(session)));
-  if (session?.account.role === 'traveller')
-    await act(() => store.dispatch(refreshTrip(session.account.id)));
-  if (path) await act(async () => router.navigate(path));
+  const phone = { secrets: createMemorySecrets(), ...parts };
+  const app = startApp(phone);
+  await screen.findByRole('tab', { name: 'Profile' });
+  if (session) await signIn(app, session);
+  if (path) await openPath(path);
 
-  function restart() {
-    view.unmount();
-    return launch(phone);
+  function restart(options) {
+    runningApp?.stop();
+    return startApp({ ...phone, ...options });
   }
-  return { store, realtime, restart };
+  return { ...app, restart, stop: () => runningApp?.stop() };
 }

@@ -1,11 +1,17 @@
 import { seedDemo } from '@solferd/dev/demo/index.js';
+import { testCard } from '@solferd/test/support/client.js';
 import { startTestServer } from '@solferd/test/support/server.js';
 
-/** The tests call the real API, so there are no made-up answers to fall out of step with it. */
+/** The tests call the real API, so no mocked response can drift from it. */
 export default async function startServer() {
-  globalThis.server = await startTestServer({
+  const server = await startTestServer({
     prepare: (context) => seedDemo(context, { mainOnly: true }),
   });
-  process.env.API_URL = globalThis.server.url;
-  process.env.OPERATOR_KEY = globalThis.server.operator.token;
+  globalThis.server = server;
+
+  // Jest's workers inherit only the environment.
+  const { token, account } = await server.guide();
+  process.env.API_URL = server.url;
+  process.env.GUIDE_SESSION = JSON.stringify({ token, account });
+  process.env.TEST_CARD = JSON.stringify(testCard());
 }
