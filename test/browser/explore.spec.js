@@ -118,25 +118,35 @@ test('a slow old answer never replaces a newer one, and more pages come by scrol
   await expect(app.role('link', 'Crete')).toHaveCount(0);
 });
 
+test('a swipe shows the next featured place', async ({ app, server }) => {
+  const { places } = (await server.visitor.get('/inspiration')).body;
+  await app.open('/explore');
+  await expect(app.role('heading', places[0].name)).toBeVisible();
+
+  await swipeLeft(app.page);
+
+  await expect(app.role('heading', places[1].name)).toBeVisible();
+});
+
 test('a featured place and a theme each lead to their trips', async ({ app, server }) => {
   const { places, themes } = (await server.visitor.get('/inspiration')).body;
-  const firstOf = async (query) =>
+  const getFirstResultName = async (query) =>
     (await server.visitor.get(`/search?${query}`)).body.items[0].name;
   await app.open('/explore');
   await expect(app.role('heading', places[0].name)).toBeVisible();
-  await swipeLeft(app.page);
-  await expect(app.role('heading', places[1].name)).toBeVisible();
   await app.button('Next picture').click();
-  await expect(app.role('heading', places[2].name)).toBeVisible();
+  await expect(app.role('heading', places[1].name)).toBeVisible();
   await app.button('See trips').click();
   await expect(app.role('link').first()).toContainText(
-    await firstOf(`destination=${places[2].id}`),
+    await getFirstResultName(`destination=${places[1].id}`),
   );
 
   await app.button('Leave the search').click();
   await app.button(themes[1].name).first().click();
   await expect(app.role('heading', themes[1].name)).toBeVisible();
-  await expect(app.role('link').first()).toContainText(await firstOf(`theme=${themes[1].id}`));
+  await expect(app.role('link').first()).toContainText(
+    await getFirstResultName(`theme=${themes[1].id}`),
+  );
 });
 
 test('a hearted product stays on Explore offline, and its shared link opens it on another phone', async ({
