@@ -59,7 +59,7 @@ export function LegCard({ leg }) {
   return (
     <Card flush role="group" aria-label={direction}>
       <Column style={[styles.section, styles.header]}>
-        <Column gap="none">
+        <Column gap="xs">
           <Row spread wrap gap="xs">
             <Text variant="overline" color="gold">
               {direction}

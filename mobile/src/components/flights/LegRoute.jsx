@@ -8,7 +8,7 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 // Both times share one row, which holds no larger type on a 320-point screen.
-const MAX_TIME_SCALE = 1.1;
+const MAX_TIME_SCALE = 1;
 
 function Airport({ iata, city, time, scheduledTime, dayOffset, align }) {
   const { t } = useWords();
@@ -53,7 +53,7 @@ export function LegRoute({ leg, times }) {
         scheduledTime={times.scheduledDeparts}
       />
       <Column style={styles.plane}>
-        <Icon name="airplane" size={26} color="orange" />
+        <Icon name="airplane" size={22} color="orange" />
       </Column>
       <Airport
         iata={leg.to_iata}
@@ -70,6 +70,6 @@ export function LegRoute({ leg, times }) {
 const styles = StyleSheet.create({
   // On Android a nested text's smaller line height would clip the whole line.
   dayMark: { lineHeight: typography.title.lineHeight },
-  plane: { marginTop: spacing.xs, transform: [{ rotate: '45deg' }] },
+  plane: { marginTop: spacing.sm, transform: [{ rotate: '45deg' }] },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -34,7 +34,7 @@ export function PracticalFacts({ practical }) {
     <Card gap="lg">
       <Section overline={t('guidebook.practical')} title={t('guidebook.goodToKnow')} />
       {FACTS.filter(({ name }) => values[name]).map(({ name, icon, tone }) => (
-        <Row key={name} align="flex-start">
+        <Row key={name} accessible align="flex-start">
           <IconTile name={icon} tone={tone} />
           <Column grow gap="none">
             <Text variant="small" color="muted">

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.control, backgroundColor: colors.card, userSelect: 'none' },
   end: { alignItems: 'center', justifyContent: 'center', width: sizes.control },
   untouchable: { pointerEvents: 'none' },
-  box: { overflow: 'hidden', width: 24, height: 24, borderRadius: spacing.sm },
+  box: { width: 22, height: 22, borderRadius: spacing.xs },
   words: { flex: 1, paddingVertical: spacing.sm },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWords } from '../../hooks/useWords';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { Row } from '../Layout';
@@ -10,14 +10,10 @@ import { Text } from '../Text';
 export function UndoBar({ text, onUndo }) {
   const { t } = useWords();
   const message = t('lists.deleted', { text });
-
-  // iOS has no live regions, and the bar is gone before a screen reader would reach it.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
-    <Row role="status" gap="none" style={styles.bar}>
+    <Row role="status" aria-live="polite" gap="none" style={styles.bar}>
       <Text grow variant="label" color="onNavy" numberOfLines={1}>
         {message}
       </Text>

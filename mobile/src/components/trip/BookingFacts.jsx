@@ -33,6 +33,7 @@ export function BookingFacts() {
           />
         )}
         <FactRow
+          stacked
           icon="account-multiple-outline"
           label={t('common.travellers')}
           value={travellers.map(({ name }) => name).join(', ')}

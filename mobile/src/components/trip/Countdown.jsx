@@ -1,6 +1,6 @@
 import { minutesUntil, splitMinutes } from '@solferd/rules/countdown.js';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useMinute } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
@@ -10,9 +10,13 @@ import { Text } from '../Text';
 
 // Shared by figures and units, so that large text keeps their proportions.
 const MAX_SCALE = 1.2;
+// Keeps "200 d 20 h 40 min" on one line on a narrow phone.
+const FONT_SIZE_TO_WIDTH_RATIO = 0.113;
 
 export function Countdown({ to, label }) {
   const { t } = useWords();
+  const { width } = useWindowDimensions();
+  const fontSize = Math.min(typography.figure.fontSize, width * FONT_SIZE_TO_WIDTH_RATIO);
   const parts = Object.entries(splitMinutes(minutesUntil(to, useMinute(to)))).filter(
     ([unit, count]) => unit !== 'days' || count > 0,
   );
@@ -28,7 +32,8 @@ export function Countdown({ to, label }) {
         aria-label={spoken}
         variant="figure"
         color="onNavy"
-        maxFontSizeMultiplier={MAX_SCALE}>
+        maxFontSizeMultiplier={MAX_SCALE}
+        style={{ fontSize }}>
         {parts.map(([unit, count]) => (
           <Fragment key={unit}>
             {unit === 'minutes' ? String(count).padStart(2, '0') : count}
@@ -37,7 +42,8 @@ export function Countdown({ to, label }) {
               color="mutedOnNavy"
               maxFontSizeMultiplier={MAX_SCALE}
               style={styles.unit}>
-              {`\u00a0${t(`units.${unit}`)}\u2003`}
+              {`\u00a0${t(`units.${unit}`)}`}
+              {unit !== 'minutes' && '\u2003'}
             </Text>
           </Fragment>
         ))}

@@ -16,19 +16,28 @@ import { Greeting } from './Greeting';
 
 // Relative to the window, so that the first cards stay in view on a small phone.
 const PICTURE_HEIGHT_RATIO = 0.28;
-const TITLE_OVERLAP = 68;
+const MAX_PICTURE_HEIGHT = 260;
+const TITLE_OVERLAP_RATIO = 0.28;
 
 export function TripHero({ status }) {
   const { t, dateRange } = useWords();
   const { booking, destination, legs } = useTrip();
-  const pictureHeight = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_RATIO);
+  const { height: windowHeight } = useWindowDimensions();
+  const pictureHeight = Math.min(
+    Math.round(windowHeight * PICTURE_HEIGHT_RATIO),
+    MAX_PICTURE_HEIGHT,
+  );
+  const pictureLayout = {
+    height: pictureHeight,
+    marginBottom: -pictureHeight * TITLE_OVERLAP_RATIO,
+  };
   const ended = status === 'completed' || status === 'cancelled';
   const hasOutboundFlight = legs.some((leg) => leg.direction === 'out');
 
   return (
     <NavyPanel>
       {destination.photo_url && (
-        <Picture url={destination.photo_url} style={[styles.picture, { height: pictureHeight }]}>
+        <Picture url={destination.photo_url} style={[styles.picture, pictureLayout]}>
           <LinearGradient
             colors={navyFade}
             locations={[0.4, 0.76, 1]}
@@ -65,7 +74,6 @@ const styles = StyleSheet.create({
   picture: {
     marginHorizontal: -spacing.xl,
     marginTop: -spacing.xl,
-    marginBottom: -TITLE_OVERLAP,
     backgroundColor: colors.navy,
   },
 });

@@ -1,6 +1,7 @@
 import { Card } from '../../components/Card';
 import { HotelLife } from '../../components/hotel/HotelLife';
 import { StayCard } from '../../components/hotel/StayCard';
+import { Column } from '../../components/Layout';
 import { PlaceMap } from '../../components/PlaceMap';
 import { ActivityStar } from '../../components/plan/ActivityStar';
 import { Screen } from '../../components/Screen';
@@ -16,7 +17,7 @@ import { useWords } from '../../hooks/useWords';
 function HotelContent({ hotel, roomType }) {
   const { t } = useWords();
   return (
-    <>
+    <Column gap="xxl">
       <StayCard hotel={hotel} roomType={roomType} />
       <Section title={t('product.aboutHotel')}>
         <Text>{hotel.description}</Text>
@@ -30,7 +31,7 @@ function HotelContent({ hotel, roomType }) {
           </Card>
         )}
       </Section>
-    </>
+    </Column>
   );
 }
 
