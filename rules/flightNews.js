@@ -8,6 +8,7 @@ export function flightNews(before, after, now) {
   if (flown || Math.max(msOf(before.latest_arr), msOf(after.latest_arr)) < msOf(now)) return null;
   if (after.status === 'cancelled') return before.status === 'cancelled' ? null : 'cancelled';
   if (before.status === 'cancelled') return 'reinstated';
+  if (after.from_iata !== before.from_iata || after.to_iata !== before.to_iata) return 'route';
   if (minuteOf(after.latest_dep) !== minuteOf(before.latest_dep)) return 'time';
   if (!after.gate || after.gate === before.gate) return null;
   return before.gate ? 'newGate' : 'gate';

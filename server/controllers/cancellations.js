@@ -2,6 +2,7 @@ import { touchBookings } from '../models/bookings.js';
 import { markCancelled } from '../models/outsideBookings.js';
 import { cancellationMail, cancellationNotice } from '../texts/cancellation.js';
 import { alertBookings } from './alerts.js';
+import { queueContactMessage } from './contactMessages.js';
 import { cancelExtrasOf } from './extras.js';
 import { returnStock } from './stock.js';
 
@@ -16,8 +17,10 @@ export async function cancelBookings(tx, bookingIds) {
       path: '/trip',
       text: (language) => cancellationNotice(booking, language),
     });
-    const to = booking.contact_email;
-    if (to) await tx.queue.add(tx.db, 'mail', [{ to, ...cancellationMail(booking) }]);
+    await queueContactMessage(tx, booking, {
+      mail: cancellationMail(booking),
+      smsText: cancellationNotice(booking, booking.language).body,
+    });
   }
   const ids = cancelled.map(({ id }) => id);
   await touchBookings(tx.db, ids);

@@ -94,7 +94,10 @@ export async function startCheckout(context, call) {
   await limitHourly(context, `checkout:${call.address}`, context.settings.CHECKOUTS_PER_HOUR);
 
   const today = todayAtHome(context);
-  const departure = await findDeparture(context.db, departure_id, today);
+  const departure = await findDeparture(context.db, departure_id, {
+    today,
+    now: context.clock.now(),
+  });
   refuseIf(!departure && 'sold_out');
   refuseIf(partyProblem(travellers, departure.end_date, today));
   const heads = headcount(travellers, departure.end_date);

@@ -4,14 +4,15 @@ import { termsOf } from '../settings.js';
 import { todayAtHome } from '../time.js';
 
 export async function listDepartures(context, { params, language }) {
-  const found = await findDepartures(context.db, params.id, todayAtHome(context), language);
-  if (!found) throw notFound('Product');
-  return found;
+  const options = { today: todayAtHome(context), now: context.clock.now(), language };
+  const listing = await findDepartures(context.db, params.id, options);
+  if (!listing) throw notFound('Product');
+  return listing;
 }
 
 export async function showDeparture(context, { params, language }) {
   const today = todayAtHome(context);
-  const departure = await findDeparture(context.db, params.id, today);
+  const departure = await findDeparture(context.db, params.id, { today, now: context.clock.now() });
   if (!departure) throw notFound('Departure');
   return {
     ...departure,

@@ -5,19 +5,13 @@ import { transact } from '../database/pool.js';
 import { lockBooking, touchBookings } from '../models/bookings.js';
 import {
   deletePendingOuting,
-  findBookingsWithOutings,
-  findChangedDates,
   findExcursionsFor,
   findOuting,
-  findOutingsMovedBy,
   returnPlaces,
   setOutingStatus,
 } from '../models/excursions.js';
-import { upsertRows } from '../models/rows.js';
 import { recordSale } from '../models/sales.js';
 import { conflict, notFound } from '../refusal.js';
-import { outingNotice } from '../texts/excursions.js';
-import { sendAlerts } from './alerts.js';
 import { refundPayment } from './payments/refunds.js';
 
 export async function listExcursions({ db, clock }, { session, language }) {
@@ -56,27 +50,3 @@ export const cancelOuting = (context, { session, params }) =>
     await refundPayment(tx, outing.id, 'cancelled_by_traveller');
     await touchBookings(tx.db, [session.booking_id]);
   });
-
-/** Dates that stay the same aren't locked, so a nightly file holds up no buyer. */
-export async function saveExcursionDates(tx, records) {
-  const moved = await findOutingsMovedBy(tx.db, records, tx.clock.now());
-  await touchBookings(
-    tx.db,
-    moved.map((outing) => outing.booking_id),
-  );
-  await sendAlerts(
-    tx,
-    moved
-      .filter((outing) => outing.coming)
-      .map((outing) => ({
-        booking_id: outing.booking_id,
-        topic: 'travel',
-        path: '/excursions',
-        text: (language) => outingNotice(outing, language),
-      })),
-  );
-  return upsertRows(tx.db, 'excursion_dates', await findChangedDates(tx.db, records));
-}
-
-export const followExcursions = async ({ db }, ids) =>
-  touchBookings(db, await findBookingsWithOutings(db, ids));

@@ -4,7 +4,7 @@ import { seatsIn } from '@solferd/rules/cabin.js';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
 
 import { lockBooking, touchBookings } from '../models/bookings.js';
-import { findOutingsOf, findOutingsOutsideTrips } from '../models/excursions.js';
+import { findOutingsOf, findUnavailableOutings } from '../models/excursions.js';
 import { lockLegsById, lockLegsOf } from '../models/extras.js';
 import { findPayment } from '../models/payments.js';
 import { recordSale } from '../models/sales.js';
@@ -52,10 +52,14 @@ async function undoOrders(tx, legs, reason) {
   }
 }
 
-async function undoOutings(tx, outings, reason) {
+const filterUnusedOutings = ({ clock }, outings) =>
+  outings.filter(({ status, starts_at }) => status === 'pending' || starts_at > clock.now());
+
+/** Releases pending outings and refunds confirmed ones. The caller holds their bookings' locks. */
+export async function undoOutings(tx, outings, reason) {
   for (const outing of outings) {
     if (outing.status === 'pending') await releaseOuting(tx, outing.id);
-    if (outing.status !== 'confirmed' || outing.starts_at <= tx.clock.now()) continue;
+    if (outing.status !== 'confirmed') continue;
     await concludeOuting(tx, outing, 'cancelled');
     await refund(tx, outing.id, reason);
     await touchBookings(tx.db, [outing.booking_id]);
@@ -67,7 +71,8 @@ export async function cancelExtrasOf(tx, bookingId) {
   const legs = await lockLegsOf(tx.db, bookingId, tx.clock.now());
   await undoSeats(tx, legs, 'trip_cancelled');
   await undoOrders(tx, legs, 'trip_cancelled');
-  await undoOutings(tx, await findOutingsOf(tx.db, bookingId), 'trip_cancelled');
+  const outings = await findOutingsOf(tx.db, bookingId);
+  await undoOutings(tx, filterUnusedOutings(tx, outings), 'trip_cancelled');
 }
 
 /** Call it before the legs move to other flights or are deleted. */
@@ -77,9 +82,11 @@ export async function cancelExtrasOnLegs(tx, legIds) {
   await undoOrders(tx, legs, 'flight_changed');
 }
 
-/** Call it once these bookings, still locked, have their new dates and destinations. */
-export const cancelOutingsOutsideTrips = async (tx, bookingIds) =>
-  undoOutings(tx, await findOutingsOutsideTrips(tx.db, bookingIds), 'trip_changed');
+/** Call it with the bookings locked, after their dates, destinations or flights have changed. */
+export async function cancelUnavailableOutings(tx, bookingIds) {
+  const outings = await findUnavailableOutings(tx.db, bookingIds);
+  await undoOutings(tx, filterUnusedOutings(tx, outings), 'trip_changed');
+}
 
 /** After a change of aircraft, a party that has lost a seat or its legroom is refunded, to choose anew. */
 export async function cancelLostSeats(tx, flightIds) {

@@ -1,6 +1,8 @@
+// `changes` are those of `outsideBookings.js`.
 import { keyBy, partition, pick } from 'es-toolkit';
 
-import { findFlights, findFollowedLegs } from '../models/flights.js';
+import { findFollowedBookingIds } from '../models/audience.js';
+import { findFlights } from '../models/flights.js';
 import { idFor } from '../models/ids.js';
 import { deleteRows } from '../models/imports.js';
 import { upsertRows } from '../models/rows.js';
@@ -24,25 +26,28 @@ function getChangedLegs({ booking, stored }) {
     .filter((leg) => leg.flight_id !== leg.previous_flight_id);
 }
 
-async function sendRebookingAlerts(tx, legIds) {
-  const legs = await findFollowedLegs(tx.db, legIds, tx.clock.now());
-  const flightIds = legs.map((leg) => leg.flight_id);
-  const flightsById = keyBy(await findFlights(tx.db, flightIds), ({ id }) => id);
-  await sendAlerts(
-    tx,
-    legs.map((leg) => createFlightAlert(leg.booking_id, 'rebooked', flightsById[leg.flight_id])),
-  );
-}
-
-/** Each of `changes` has the imported `booking`, and the `stored` one if it already existed. */
 export async function saveFlightLegs(tx, changes) {
   const legs = changes.flatMap(getChangedLegs);
-  const replacedLegIds = getIds(legs.filter((leg) => leg.previous_flight_id));
   const [keptLegs, removedLegs] = partition(legs, (leg) => leg.flight_id);
   const rows = keptLegs.map((leg) => pick(leg, ['id', 'booking_id', 'direction', 'flight_id']));
 
-  await cancelExtrasOnLegs(tx, replacedLegIds);
+  await cancelExtrasOnLegs(tx, getIds(legs.filter((leg) => leg.previous_flight_id)));
   await deleteRows(tx.db, 'flight_legs', getIds(removedLegs));
   await upsertRows(tx.db, 'flight_legs', rows);
-  await sendRebookingAlerts(tx, replacedLegIds);
+}
+
+export async function sendRebookingAlerts(tx, changes) {
+  const legs = changes.flatMap(getChangedLegs);
+  const getFlightId = (leg) => leg.flight_id ?? leg.previous_flight_id;
+  const flightsById = keyBy(await findFlights(tx.db, legs.map(getFlightId)), ({ id }) => id);
+  const bookingIds = legs.map((leg) => leg.booking_id);
+  const followedIds = new Set(await findFollowedBookingIds(tx.db, bookingIds, tx.clock.now()));
+
+  const alerts = legs
+    .filter((leg) => followedIds.has(leg.booking_id))
+    .map((leg) => {
+      const changeType = leg.flight_id ? 'rebooked' : 'removed';
+      return createFlightAlert(leg.booking_id, changeType, flightsById[getFlightId(leg)]);
+    });
+  await sendAlerts(tx, alerts);
 }

@@ -2,10 +2,10 @@ import { DAY } from '@solferd/rules/dates.js';
 
 import { deleteExpiredChallenges } from '../models/challenges.js';
 import { deleteAbandonedCheckouts } from '../models/checkouts.js';
-import { deleteOldSessions } from '../models/sessions.js';
 import { deleteSpentThrottles } from '../models/throttles.js';
 import { fromNow } from '../time.js';
 import { dropPastOffers } from './offers.js';
+import { endExpiredSessions } from './sessions.js';
 
 const SESSION_LIFE = 90 * DAY;
 
@@ -13,7 +13,7 @@ export async function clearExpired(context) {
   const { db, clock } = context;
   await deleteExpiredChallenges(db, clock.now());
   await deleteSpentThrottles(db, clock.now());
-  await deleteOldSessions(db, fromNow(context, -SESSION_LIFE));
+  await endExpiredSessions(context, fromNow(context, -SESSION_LIFE));
   await deleteAbandonedCheckouts(db, fromNow(context, -DAY));
   await dropPastOffers(context);
 }

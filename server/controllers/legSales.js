@@ -13,5 +13,3 @@ export async function legOnSale({ db, clock }, { booking_id, purchase }, closesA
   }
   return leg;
 }
-
-export const flightChanged = () => conflict('flight_changed', 'The flight has changed');

@@ -1,3 +1,4 @@
+import { addDays } from '@solferd/rules/dates.js';
 import { MAX_AMOUNT, MAX_PARTY } from '@solferd/rules/limits.js';
 import { lowestPriceEach } from '@solferd/rules/pricing.js';
 import { chunk, isEqual, range, takeWhile, uniq } from 'es-toolkit';
@@ -7,7 +8,9 @@ import { takeTurn } from '../models/locks.js';
 import {
   deleteOffersBefore,
   findDeparturesToPrice,
+  lockDepartedDepartures,
   lockDeparturesOf,
+  lockDeparturesOnFlights,
   saveListPrices,
 } from '../models/offers.js';
 import { upsertRows } from '../models/rows.js';
@@ -43,8 +46,8 @@ function offerOf(departure) {
  * Prices these departures anew for search, and answers the products whose offers changed.
  * The caller holds the departures' locks. Most bookings change no price, and cost one read.
  */
-export async function refreshOffers({ db }, { departureIds }) {
-  const changes = (await findDeparturesToPrice(db, departureIds))
+export async function refreshOffers({ db, clock }, { departureIds }) {
+  const changes = (await findDeparturesToPrice(db, departureIds, clock.now()))
     .map((departure) => ({ before: departure.offer, after: offerOf(departure) }))
     .filter(({ before, after }) => !isEqual(before, after));
   const offers = changes.map(({ after }) => after);
@@ -64,8 +67,16 @@ export async function repriceProducts(tx, productIds) {
   }
 }
 
+export async function repriceDeparturesOnFlights(tx, flightIds) {
+  await lockCatalogue(tx.db);
+  await repriceDepartures(tx, await lockDeparturesOnFlights(tx.db, flightIds));
+}
+
 export const dropPastOffers = (context) =>
-  transact(context, async ({ db }) => {
+  transact(context, async (tx) => {
+    const { db, clock } = tx;
+    const today = todayAtHome(tx);
     await lockCatalogue(db);
-    await saveListPrices(db, await deleteOffersBefore(db, todayAtHome(context)));
+    await saveListPrices(db, await deleteOffersBefore(db, today));
+    await repriceDepartures(tx, await lockDepartedDepartures(db, addDays(today, 1), clock.now()));
   });

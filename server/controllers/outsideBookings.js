@@ -1,11 +1,11 @@
+// A change is `{ booking, stored }`: the merged booking, and its stored row if it already exists.
 import { isDeepStrictEqual } from 'node:util';
 
-import { addDays } from '@solferd/rules/dates.js';
 import { FIRST_APP_BOOKING_NUMBER } from '@solferd/rules/limits.js';
 import { omit, pick } from 'es-toolkit';
 
 import { retimeBookings, touchBookings } from '../models/bookings.js';
-import { idFor } from '../models/ids.js';
+import { expireCheckouts } from '../models/checkouts.js';
 import {
   deleteChallengesOf,
   findStoredBookings,
@@ -13,25 +13,24 @@ import {
   upsertHolders,
 } from '../models/outsideBookings.js';
 import { upsertRows } from '../models/rows.js';
+import {
+  CONTACT_FIELDS,
+  isAppBooking,
+  isStaleRecord,
+  mergeBooking,
+  USER_FIELDS,
+} from './bookingMerge.js';
 import { cancelBookings } from './cancellations.js';
-import { cancelOutingsOutsideTrips } from './extras.js';
-import { FLIGHT_COLUMNS, saveFlightLegs } from './flightLegs.js';
+import { cancelUnavailableOutings } from './extras.js';
+import { FLIGHT_COLUMNS, saveFlightLegs, sendRebookingAlerts } from './flightLegs.js';
 import { endSessionsOf } from './sessions.js';
-import { returnStock } from './stock.js';
+import { reconcileStock } from './stock.js';
 
-const CONTACTS = ['contact_email', 'contact_phone'];
-const USER_FIELDS = [...CONTACTS, 'language'];
-// The wizard settled these, and a reservation system needn't know them.
-const KEPT_FROM_APP = ['title', 'room_type', 'start_time', 'deposit_amount', 'language'];
-
-const isFromApp = (booking) => booking.booking_number >= FIRST_APP_BOOKING_NUMBER;
-
-function faultOf(record, stored) {
-  if (!stored && isFromApp(record)) {
-    return [
-      'booking_number',
-      `numbers from ${FIRST_APP_BOOKING_NUMBER} up are for bookings made in the app`,
-    ];
+/** Returns `[column, cause]` if the record must be rejected. */
+function validateRecord(record, stored) {
+  if (!stored && isAppBooking(record)) {
+    const cause = `numbers from ${FIRST_APP_BOOKING_NUMBER} up are for bookings made in the app`;
+    return ['booking_number', cause];
   }
   if (!record.contact_email && !record.contact_phone && !stored?.contacts_erased) {
     return ['contact_email', 'a booking needs an e-mail address or a phone number'];
@@ -39,79 +38,76 @@ function faultOf(record, stored) {
   return undefined;
 }
 
-/** The booking as it should be from now on. */
-function merged(record, stored, { BALANCE_DUE_DAYS }) {
-  const booking = { ...record, id: stored?.id ?? record.id };
-  booking.user_id = stored?.user_id ?? idFor('users', record.id);
-  if (isFromApp(record)) for (const name of KEPT_FROM_APP) booking[name] ??= stored[name];
-  if (stored?.contacts_erased) Object.assign(booking, pick(stored, USER_FIELDS));
-  for (const name of Object.values(FLIGHT_COLUMNS)) {
-    if (record[name] === undefined) booking[name] = stored?.[name] ?? null;
-  }
-  if (stored?.cancelled) booking.cancelled = true;
-  booking.language ??= 'nb';
-  booking.deposit_amount ??= 0;
-  booking.balance_due_date ??= addDays(record.start_date, -BALANCE_DUE_DAYS);
-  return booking;
+const getBookingIds = (changes) => changes.map(({ booking }) => booking.id);
+const getUserIds = (changes) => changes.map(({ booking }) => booking.user_id);
+
+const hasChangedField = ({ booking, stored }, fields) =>
+  fields.some((field) => !isDeepStrictEqual(booking[field], stored?.[field] ?? null));
+
+/** Adding a contact, or dropping one of two, is not a replacement. */
+function hasReplacedContact({ booking, stored }) {
+  const commonFields = CONTACT_FIELDS.filter((field) => stored[field] && booking[field]);
+  return commonFields.length === 0 || hasChangedField({ booking, stored }, commonFields);
 }
 
-const each = (name, changes) => changes.map(({ booking }) => booking[name]);
-
-const differs = ({ booking, stored }, names) =>
-  names.some((name) => !isDeepStrictEqual(booking[name], stored?.[name] ?? null));
-
-const holderOf = ({ booking }) => ({
+const toUserRow = ({ booking }) => ({
   id: booking.user_id,
   role: 'traveller',
   ...pick(booking, USER_FIELDS),
 });
 
-function rowOf({ booking }) {
+function toBookingRow({ booking }) {
   const { end_date, ...row } = omit(booking, [...USER_FIELDS, ...Object.values(FLIGHT_COLUMNS)]);
   return { ...row, planned_end_date: end_date };
 }
 
-/** What a change to a booking that was already there sets off. */
-async function followUp(tx, updates) {
-  const changedIn = (...names) => updates.filter((update) => differs(update, names));
-  await cancelBookings(tx, each('id', changedIn('cancelled')));
-  for (const { booking, stored } of changedIn('start_date', 'destination_id')) {
-    const stays =
-      booking.start_date === stored.allotment_date &&
-      booking.destination_id === stored.destination_id;
-    if (stored.allotment_date && !stays) await returnStock(tx, booking.id);
-  }
-  await deleteChallengesOf(tx.db, each('user_id', changedIn(...CONTACTS)));
-  await endSessionsOf(tx, each('user_id', changedIn('is_group', 'is_special')));
-  await touchBookings(tx.db, each('id', updates));
-}
+async function findChanges({ db, settings }, records, reject) {
+  const bookingNumbers = records.map((record) => record.booking_number);
+  const storedBookings = await findStoredBookings(db, bookingNumbers);
+  const storedByNumber = new Map(storedBookings.map((stored) => [stored.booking_number, stored]));
 
-/** Bookings that stay the same aren't even locked, so a nightly file holds up no traveller. */
-export async function saveBookings(tx, records, reject) {
-  const found = await findStoredBookings(
-    tx.db,
-    records.map((record) => record.booking_number),
-  );
-  const byNumber = new Map(found.map((stored) => [stored.booking_number, stored]));
   const changes = [];
   for (const record of records) {
-    const stored = byNumber.get(record.booking_number);
-    const fault = faultOf(record, stored);
-    if (fault) reject(record, ...fault);
-    else {
-      const change = { booking: merged(record, stored, tx.settings), stored };
-      if (differs(change, Object.keys(record))) changes.push(change);
-    }
+    const stored = storedByNumber.get(record.booking_number);
+    const error = validateRecord(record, stored);
+    if (error) reject(record, ...error);
+    if (error || isStaleRecord(record, stored)) continue;
+    const change = { booking: mergeBooking(record, stored, settings), stored };
+    if (hasChangedField(change, Object.keys(record))) changes.push(change);
   }
+  return changes;
+}
 
+async function revokeOutdatedAccess(tx, updates) {
+  const contactUpdates = updates.filter((update) => hasChangedField(update, CONTACT_FIELDS));
+  const replacements = contactUpdates.filter(hasReplacedContact);
+  const typeUpdates = updates.filter((update) =>
+    hasChangedField(update, ['is_group', 'is_special']),
+  );
+  await deleteChallengesOf(tx.db, getUserIds(contactUpdates));
+  await expireCheckouts(tx.db, getBookingIds(replacements));
+  await endSessionsOf(tx, getUserIds([...replacements, ...typeUpdates]));
+}
+
+/** Unchanged bookings are not locked, so a nightly file blocks no traveller's request. */
+export async function saveBookings(tx, records, reject) {
+  const { db } = tx;
+  const changes = await findChanges(tx, records, reject);
   const updates = changes.filter(({ stored }) => stored);
-  await lockBookings(tx.db, each('id', updates));
-  await upsertHolders(tx.db, changes.map(holderOf));
-  if (updates.length > 0) await followUp(tx, updates);
-  await upsertRows(tx.db, 'bookings', changes.map(rowOf));
+  const updatedIds = getBookingIds(updates);
+  const cancellations = updates.filter((update) => hasChangedField(update, ['cancelled']));
+
+  await lockBookings(db, updatedIds);
+  await upsertHolders(db, changes.map(toUserRow));
+  await cancelBookings(tx, getBookingIds(cancellations));
+  await upsertRows(db, 'bookings', changes.map(toBookingRow));
   await saveFlightLegs(tx, changes);
-  const ids = each('id', changes);
-  await retimeBookings(tx.db, ids);
-  await cancelOutingsOutsideTrips(tx, each('id', updates));
-  return ids;
+  await retimeBookings(db, getBookingIds(changes));
+
+  await revokeOutdatedAccess(tx, updates);
+  await reconcileStock(tx, { bookingIds: updatedIds });
+  await cancelUnavailableOutings(tx, updatedIds);
+  await sendRebookingAlerts(tx, updates);
+  await touchBookings(db, updatedIds);
+  return getBookingIds(changes);
 }

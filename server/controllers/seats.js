@@ -24,7 +24,7 @@ export async function showSeatMap({ db }, { session, params }) {
   return Buffer.from(`{"layout":${map.layout_json},"seats":[${seats.join(',')}]}`);
 }
 
-/** A seat that is sold or held in the app is neither taken nor freed. */
+/** A seat that is sold in the app is neither blocked nor freed. */
 export async function saveSeatsSoldElsewhere({ db }, records) {
   const [sold, freed] = partition(records, (record) => record.sold);
   const changed = [...(await unblockSeats(db, freed)), ...(await blockSeats(db, sold))];

@@ -5,7 +5,12 @@ import jwt from 'jsonwebtoken';
 import { transact } from '../database/pool.js';
 import { publish, rooms, SESSION_ENDED } from '../models/events.js';
 import { insertRows } from '../models/rows.js';
-import { deleteSession, deleteSessionsOf, findSession } from '../models/sessions.js';
+import {
+  deleteOldSessions,
+  deleteSession,
+  deleteSessionsOf,
+  findSession,
+} from '../models/sessions.js';
 import { Refusal } from '../refusal.js';
 import { seedLists } from './lists.js';
 
@@ -46,18 +51,20 @@ export function showAccount(_context, { session }) {
   return { id: booking_id ?? user_id, role, name, destination_id };
 }
 
+function closeSockets(db, sessions) {
+  const events = sessions.map(({ id }) => ({ rooms: [rooms.session(id)], type: SESSION_ENDED }));
+  return publish(db, events);
+}
+
 export const endSession = (context, { session }) =>
   transact(context, async ({ db }) => {
     await deleteSession(db, session.id);
-    await publish(db, [{ rooms: [rooms.session(session.id)], type: SESSION_ENDED }]);
+    await closeSockets(db, [session]);
   });
+
+export const endExpiredSessions = (context, cutoffTime) =>
+  transact(context, async ({ db }) => closeSockets(db, await deleteOldSessions(db, cutoffTime)));
 
 /** Signs these users out on every phone, and voids the codes they were sent. */
 export const endSessionsOf = (context, userIds) =>
-  transact(context, async ({ db }) => {
-    const ended = await deleteSessionsOf(db, userIds);
-    await publish(
-      db,
-      ended.map(({ id }) => ({ rooms: [rooms.session(id)], type: SESSION_ENDED })),
-    );
-  });
+  transact(context, async ({ db }) => closeSockets(db, await deleteSessionsOf(db, userIds)));

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 
 import { upsertRows } from '../models/rows.js';
-import { findActiveStaff, suspendStaff } from '../models/staff.js';
+import { findStaff, suspendStaff } from '../models/staff.js';
 import { endSessionsOf } from './sessions.js';
 
 const keepsAccess = (before, guide) =>
@@ -9,9 +9,16 @@ const keepsAccess = (before, guide) =>
   guide.email === before.email &&
   guide.guide_destination_id === before.guide_destination_id;
 
-export async function saveGuides(tx, records, reject) {
+export async function saveGuides(tx, importedRecords, reject) {
+  const storedGuides = await findStaff(tx.db);
+  const storedById = keyBy(storedGuides, ({ id }) => id);
+  // A removed guide regains access only through an explicit `active: true`.
+  const records = importedRecords.map((record) => ({
+    ...record,
+    active: record.active ?? storedById[record.id]?.active ?? true,
+  }));
   const incoming = keyBy(records, ({ id }) => id);
-  const staff = await findActiveStaff(tx.db);
+  const staff = storedGuides.filter(({ active }) => active);
   const leaving = staff
     .filter((before) => incoming[before.id] && !keepsAccess(before, incoming[before.id]))
     .map(({ id }) => id);

@@ -1,7 +1,7 @@
 import { placesFor } from '@solferd/rules/party.js';
 import { stockProblem } from '@solferd/rules/pricing.js';
 
-import { setHoldsStock } from '../models/checkouts.js';
+import { findStockMismatches, setHoldsStock } from '../models/checkouts.js';
 import { lockDeparture, saveTaken } from '../models/departures.js';
 import { conflict } from '../refusal.js';
 import { refreshOffers } from './offers.js';
@@ -23,7 +23,7 @@ export async function takeStock(tx, bookingId) {
   if (checkout.expires_at <= tx.clock.now())
     throw conflict('hold_lapsed', 'The checkout has lapsed');
 
-  const departure = await lockDeparture(tx.db, checkout.departure_id);
+  const departure = await lockDeparture(tx.db, checkout.departure_id, tx.clock.now());
   const problem = departure.on_sale
     ? stockProblem(departure.type, departure, checkout.heads, checkout.rooms)
     : 'sold_out';
@@ -31,9 +31,22 @@ export async function takeStock(tx, bookingId) {
   await moveStock(tx, departure, checkout, 1);
 }
 
-/** Gives them back. It does nothing for a booking that holds none. */
-export async function returnStock(tx, bookingId) {
-  const checkout = await setHoldsStock(tx.db, bookingId, false);
-  if (checkout)
-    await moveStock(tx, await lockDeparture(tx.db, checkout.departure_id), checkout, -1);
+/** Takes or returns the booking's stock with no availability check. It is idempotent. */
+async function setStockHeld(tx, bookingId, isHeld) {
+  const checkout = await setHoldsStock(tx.db, bookingId, isHeld);
+  if (!checkout) return;
+  const departure = await lockDeparture(tx.db, checkout.departure_id, tx.clock.now());
+  await moveStock(tx, departure, checkout, isHeld ? 1 : -1);
+}
+
+export const returnStock = (tx, bookingId) => setStockHeld(tx, bookingId, false);
+
+/**
+ * Makes app bookings hold stock exactly while their date and destination match their departure's.
+ * `filter` is `{ bookingIds }` or `{ departureIds }`.
+ */
+export async function reconcileStock(tx, filter) {
+  for (const { booking_id, holds_stock } of await findStockMismatches(tx.db, filter)) {
+    await setStockHeld(tx, booking_id, !holds_stock);
+  }
 }

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import sql from 'sql-template-tag';
 
-const QUEUES = ['mail', 'push'];
+const QUEUES = ['mail', 'sms', 'push'];
 const BATCH_SIZE = 50;
 const POLL_EVERY = 500;
 const STOP_WITHIN = 10_000;

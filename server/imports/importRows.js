@@ -16,12 +16,13 @@ class DryRunOver extends Error {}
 async function store(tx, kind, entries, problems) {
   if (entries.length === 0) return 0;
   const { table, save = ({ db }, records) => upsertRows(db, table, records), after } = kind;
-  const rowOf = new Map(entries.map(({ record, row }) => [record, row]));
-  const reject = (record, column, cause) => problems.add(rowOf.get(record), column, cause);
+  const records = entries.map(({ record }) => record);
+  const rowNumbersById = new Map(entries.map(({ record, row }) => [record.id, row]));
+  const reject = ({ id }, column, cause) => problems.add(rowNumbersById.get(id), column, cause);
 
   try {
     return await undoneOnFailure(tx.db, async () => {
-      const ids = await save(tx, [...rowOf.keys()], reject);
+      const ids = await save(tx, records, reject);
       if (ids.length > 0) await after?.(tx, ids);
       return ids.length;
     });

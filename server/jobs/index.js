@@ -36,6 +36,7 @@ async function repeat(context, { run, every }, signal) {
 /** Starts the deliveries and the sweeps, and answers a function that stops the sweeps. */
 export function startJobs(context) {
   context.queue.work('mail', (mail) => context.mail.send(mail));
+  context.queue.work('sms', (sms) => context.sms.send(sms));
   if (context.push) context.queue.work('push', (delivery) => deliverPush(context, delivery));
 
   const stopper = new AbortController();

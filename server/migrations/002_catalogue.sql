@@ -59,3 +59,5 @@ create table departures (
   home_flight_id uuid references flights
 );
 create index on departures (product_id, date);
+create index on departures (out_flight_id) where out_flight_id is not null;
+create index on departures (home_flight_id) where home_flight_id is not null;

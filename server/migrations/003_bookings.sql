@@ -45,10 +45,12 @@ create table bookings (
   currency text not null default 'NOK',
   balance_due_date date not null,
   cancelled boolean not null default false,
+  -- The reservation system's modification time, by which stale import rows are skipped.
+  updated_at timestamptz,
   -- Counts changes to this trip, for its ETag.
   revision integer not null default 0
 );
-create index on bookings (destination_id, ends_at);
+create index on bookings (destination_id, ends_at, starts_at);
 create index on bookings (hotel_id);
 
 create table travellers (

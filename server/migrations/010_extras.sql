@@ -19,6 +19,7 @@ create table excursion_dates (
   time text not null,
   meeting_place jsonb not null,
   capacity integer not null check (capacity >= 0),
+  cancelled boolean not null,
   -- Held or sold in the app.
   places_taken integer not null default 0 check (places_taken >= 0),
   unique (excursion_id, date)

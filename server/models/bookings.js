@@ -4,6 +4,8 @@ import sql from 'sql-template-tag';
 import { publish, rooms } from './events.js';
 
 const USUAL_START_TIME = '15:00';
+// While the flight home is cancelled, the trip and its reply deadline stay active this much longer.
+const CANCELLED_RETURN_GRACE_DAYS = 7;
 
 /** Whatever changes a booking's money or stock locks it first, and so in the same order. */
 export const lockBooking = (db, id) =>
@@ -45,12 +47,14 @@ export const retimeBookings = (db, ids) =>
     update bookings b set (departure_at, end_date, starts_at, ends_at) = (
       select leaves, last_day,
         least(leaves, b.start_date::timestamp at time zone d.time_zone),
-        (last_day + 1)::timestamp at time zone d.time_zone
+        (last_day + 1 + case when is_home_cancelled then ${CANCELLED_RETURN_GRACE_DAYS} else 0 end)
+          ::timestamp at time zone d.time_zone
       from destinations d
       left join hotels h on h.id = b.hotel_id,
       lateral (
         select max(f.latest_dep) filter (where l.direction = 'out') as takes_off,
-          max(f.latest_arr) filter (where l.direction = 'home') as lands
+          max(f.latest_arr) filter (where l.direction = 'home') as lands,
+          bool_or(l.direction = 'home' and f.status = 'cancelled') as is_home_cancelled
         from flight_legs l join flights f on f.id = l.flight_id where l.booking_id = b.id) air,
       lateral (
         select greatest(b.planned_end_date, (lands at time zone d.time_zone)::date) as last_day,

@@ -10,6 +10,20 @@ export const setHoldsStock = (db, bookingId, holds) =>
     where booking_id = ${bookingId} and holds_stock <> ${holds}
     returning departure_id, heads, rooms, expires_at`);
 
+export const findStockMismatches = (db, { bookingIds = [], departureIds = [] }) =>
+  db.all(sql`
+    select c.booking_id, c.holds_stock from checkouts c
+    join bookings b on b.id = c.booking_id
+    join departures d on d.id = c.departure_id
+    join products p on p.id = d.product_id
+    where (c.booking_id = any(${bookingIds}) or c.departure_id = any(${departureIds}))
+      and b.booking_number is not null and not b.cancelled
+      and c.holds_stock <> (b.start_date = d.date and b.destination_id = p.destination_id)`);
+
+/** Stops these bookings' checkout tokens from opening sessions. */
+export const expireCheckouts = (db, bookingIds) =>
+  db.run(sql`update checkouts set expires_at = 'epoch' where booking_id = any(${bookingIds})`);
+
 const travellers = sql`
   select position, name, birth_date from travellers where booking_id = b.id order by position`;
 
@@ -29,7 +43,8 @@ export const numberBooking = (db, bookingId) =>
     where b.id = ${bookingId} and u.id = b.user_id and c.booking_id = b.id and place.id = b.destination_id
     returning b.booking_number, b.type, b.title ->> u.language as title,
       place.name ->> u.language as destination_name, b.room_type ->> u.language as room_type,
-      (select ref from departures where id = c.departure_id) as departure,
+      (select ref from departures where id = c.departure_id) as departure, place.ref as destination,
+      (select ref from hotels where id = b.hotel_id) as hotel,
       b.start_date, b.end_date, b.total_amount, b.paid_amount, b.balance_due_date,
       u.contact_email, u.contact_phone, u.language, ${asArray(rooms)} as rooms,
       ${asArray(travellers)} as travellers, ${asArray(flights)} as flights`);

@@ -4,17 +4,19 @@ import sql from 'sql-template-tag';
 import { asArray, inLanguage } from './fragments.js';
 import { asRowsOf } from './rows.js';
 
-const DATE_COLUMNS = sql`id, excursion_id, date, time, meeting_place, capacity`;
+const DATE_COLUMNS = sql`id, excursion_id, date, time, meeting_place, capacity, cancelled`;
 
 const startsAt = sql`((x.date + x.time::time) at time zone d.time_zone)`;
 
-// Still to come, on one of the trip's days, and between its two flights.
-const fitsTrip = (now) => sql`
-  x.date between b.start_date and b.end_date and ${startsAt} > ${now} and not exists (
+// Not cancelled, on one of the trip's days, and between its two flights.
+const isAttendable = sql`
+  not x.cancelled and x.date between b.start_date and b.end_date and not exists (
     select from flight_legs l join flights f on f.id = l.flight_id
     where l.booking_id = b.id and case l.direction
       when 'out' then ${startsAt} < f.latest_arr
       else ${startsAt} + e.duration_min * interval '1 minute' > f.latest_dep end)`;
+
+const isBookable = (now) => sql`${isAttendable} and ${startsAt} > ${now}`;
 
 const OFFERED = sql`
   bookings b
@@ -39,7 +41,7 @@ export function findExcursionsFor(db, bookingId, language, now) {
     select x.date, x.time, utc(${startsAt}) as starts_at,
       x.meeting_place ->> ${lang} as meeting_place,
       greatest(x.capacity - x.places_taken, 0) as places_left
-    from excursion_dates x where x.excursion_id = e.id and ${fitsTrip(now)} order by x.date`;
+    from excursion_dates x where x.excursion_id = e.id and ${isBookable(now)} order by x.date`;
   return db.all(sql`
     select e.id, e.destination_id, e.name ->> ${lang} as name, e.price, e.duration_min, e.photo_url,
       e.description ->> ${lang} as description, ${asArray(dates)} as dates
@@ -50,7 +52,7 @@ export const findOfferedDate = (db, bookingId, { excursion_id, date }, now) =>
   db.one(sql`
     select x.id, e.price, (select count(*) from travellers where booking_id = b.id) as party_size
     from ${OFFERED} join excursion_dates x on x.excursion_id = e.id
-    where b.id = ${bookingId} and e.id = ${excursion_id} and x.date = ${date} and ${fitsTrip(now)}`);
+    where b.id = ${bookingId} and e.id = ${excursion_id} and x.date = ${date} and ${isBookable(now)}`);
 
 /** Answers whether that many places were left. */
 export const takePlaces = (db, dateId, count) =>
@@ -72,13 +74,15 @@ export const findOuting = (db, bookingId, id) =>
 
 export const findOutingsOf = (db, bookingId) => db.all(outings(sql`o.booking_id = ${bookingId}`));
 
-export const findOutingsOutsideTrips = (db, bookingIds) =>
+export const findUnavailableOutings = (db, bookingIds) =>
   db.all(
     outings(sql`
       o.booking_id = any(${bookingIds}) and not exists (
-        select from bookings b where b.id = o.booking_id and b.destination_id = d.id
-          and x.date between b.start_date and b.end_date)`),
+        select from bookings b
+        where b.id = o.booking_id and b.destination_id = d.id and ${isAttendable})`),
   );
+
+export const findOutingsOnDates = (db, dateIds) => db.all(outings(sql`x.id = any(${dateIds})`));
 
 export const findChangedDates = (db, dates) =>
   db.all(sql`

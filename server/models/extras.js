@@ -19,10 +19,15 @@ export const findLegForSale = (db, bookingId, legId) =>
 export const findTraveller = (db, bookingId, id) =>
   db.one(sql`select birth_date from travellers where id = ${id} and booking_id = ${bookingId}`);
 
+// A flight may never get a final status, so 'delayed' and 'boarding' are trusted for one day only.
+const hasDeparted = (now) => sql`
+  case when f.status = 'cancelled' then false
+    when f.status in ('delayed', 'boarding') then f.latest_dep + interval '1 day' <= ${now}
+    else f.latest_dep <= ${now} end`;
+
 const lockLegs = (db, which, now) =>
   db.all(sql`
-    select l.id, l.booking_id, f.ref as flight_ref,
-      f.latest_dep <= ${now} and f.status <> 'cancelled' as flown
+    select l.id, l.booking_id, f.ref as flight_ref, ${hasDeparted(now)} as flown
     from flight_legs l
     join flights f on f.id = l.flight_id
     join bookings b on b.id = l.booking_id

@@ -5,7 +5,8 @@ import { asRowsOf, upsertRows } from './rows.js';
 
 const selectFlights = (ids) => sql`
   select f.id, f.flight_no, f.status, f.gate, f.scheduled_dep, f.rescheduled_at, f.latest_dep,
-    f.latest_arr, f.seat_layout_id, origin.city as from_city, origin.time_zone as from_zone
+    f.latest_arr, f.reported_dep, f.reported_arr, f.terminal, f.seat_layout_id, f.from_iata,
+    f.to_iata, origin.city as from_city, origin.time_zone as from_zone
   from flights f join airports origin on origin.iata = f.from_iata
   where f.id = any(${ids}) order by f.id`;
 
@@ -30,15 +31,18 @@ export const upsertFlights = (db, records) =>
     { when: sql`excluded.schedule_updated_at >= flights.schedule_updated_at` },
   );
 
-/** Takes each flight's newest report, unless a newer is stored. Answers the ids that changed. */
+/** Skips reports that are older than the stored status. Returns the ids of changed flights. */
 export async function updateFlightStatus(db, reports) {
+  const reportedValues = sql`(
+    r.status, r.terminal, r.gate, r.updated_at, r.latest_dep,
+    coalesce(r.latest_arr, r.latest_dep + (f.scheduled_arr - f.scheduled_dep)))`;
   const changed = await db.all(sql`
-    update flights f set status = r.status, terminal = r.terminal, gate = r.gate,
-      reported_dep = r.latest_dep, status_updated_at = r.updated_at,
-      reported_arr = coalesce(r.latest_arr, r.latest_dep + (f.scheduled_arr - f.scheduled_dep))
-    from (
-      select distinct on (id) * from ${asRowsOf('flights', reports)} order by id, updated_at desc) r
-    where f.id = r.id and (f.status_updated_at < r.updated_at) is not false
+    update flights f
+    set (status, terminal, gate, status_updated_at, reported_dep, reported_arr) = ${reportedValues}
+    from ${asRowsOf('flights', reports)} r
+    where f.id = r.id and (f.status_updated_at <= r.updated_at) is not false
+      and (f.status, f.terminal, f.gate, f.status_updated_at, f.reported_dep, f.reported_arr)
+        is distinct from ${reportedValues}
     returning f.id`);
   return changed.map(({ id }) => id);
 }
@@ -57,12 +61,7 @@ export const lockBookingsOnFlights = (db, flightIds) =>
     where l.flight_id = any(${flightIds}) and not b.cancelled
     order by b.id for no key update of b`);
 
-const selectFollowedLegs = (now) => sql`
-  select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
-  where ${followsTrip(now)}`;
-
 export const findFlightFollowers = (db, flightIds, now) =>
-  db.all(sql`${selectFollowedLegs(now)} and l.flight_id = any(${flightIds})`);
-
-export const findFollowedLegs = (db, legIds, now) =>
-  db.all(sql`${selectFollowedLegs(now)} and l.id = any(${legIds})`);
+  db.all(sql`
+    select l.flight_id, l.booking_id from flight_legs l join bookings b on b.id = l.booking_id
+    where l.flight_id = any(${flightIds}) and ${followsTrip(now)}`);

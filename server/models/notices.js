@@ -22,7 +22,7 @@ export const findAudiences = (db, destinationId, { now, flightsFrom, flightsUnti
   db.one(sql`
     with reached as (
       select id, hotel_id, starts_at <= ${now} as here from bookings b
-      where ${reachable(destinationId, now)})
+      where ${reachable(destinationId, now)} and starts_at < ${flightsUntil})
     select (select count(*) from reached where here) as bookings,
       ${asArray(sql`
         select h.id, h.name, count(*) as bookings from reached join hotels h on h.id = hotel_id

@@ -1,22 +1,36 @@
 import sql from 'sql-template-tag';
 
-import { faresOfDeparture, roomsOfDeparture } from './departures.js';
+import { faresOfDeparture, isOnSale, roomsOfDeparture } from './departures.js';
 import { asArray, asObject } from './fragments.js';
 
-/** The ids of these products' departures, which no booking can then change. */
-export async function lockDeparturesOf(db, productIds) {
+/** Locks the departures `d` that match `condition`, and returns their ids. */
+async function lockDepartures(db, condition) {
   const rows = await db.all(sql`
-    select id from departures where product_id = any(${productIds}) order by id for no key update`);
+    select id from departures d where ${condition} order by id for no key update`);
   return rows.map(({ id }) => id);
 }
+
+export const lockDeparturesOf = (db, productIds) =>
+  lockDepartures(db, sql`product_id = any(${productIds})`);
+
+export const lockDeparturesOnFlights = (db, flightIds) =>
+  lockDepartures(db, sql`out_flight_id = any(${flightIds}) or home_flight_id = any(${flightIds})`);
+
+/** An evening flight eastwards leaves on the day before its departure's `date`. */
+export const lockDepartedDepartures = (db, date, now) =>
+  lockDepartures(
+    db,
+    sql`id in (select departure_id from offers where date = ${date} and largest_party > 0)
+      and (select scheduled_dep from flights where id = d.out_flight_id) <= ${now}`,
+  );
 
 const storedOffer = sql`
   select departure_id, product_id, type, date, nights, prices, list_price
   from offers where departure_id = d.id`;
 
-export const findDeparturesToPrice = (db, ids) =>
+export const findDeparturesToPrice = (db, ids, now) =>
   db.all(sql`
-    select ${faresOfDeparture}, d.places, d.product_id, p.type, p.on_sale,
+    select ${faresOfDeparture}, d.places, d.product_id, p.type, ${isOnSale(now)} as on_sale,
       ${asArray(roomsOfDeparture)} as rooms, ${asObject(storedOffer)} as offer
     from departures d join products p on p.id = d.product_id
     where d.id = any((select ${ids}::uuid[])::uuid[]) order by d.product_id, d.date`);

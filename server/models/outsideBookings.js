@@ -12,9 +12,7 @@ export const findStoredBookings = (db, numbers) =>
       b.room_type, b.start_date, b.planned_end_date as end_date, b.start_time, b.total_amount,
       b.deposit_amount, b.balance_due_date, b.is_group, b.is_special, b.cancelled,
       ${flightOf('out')} as out_flight_id, ${flightOf('home')} as home_flight_id,
-      u.contact_email, u.contact_phone, u.language, u.contacts_erased,
-      (select d.date from checkouts c join departures d on d.id = c.departure_id
-        where c.booking_id = b.id) as allotment_date
+      b.updated_at, u.contact_email, u.contact_phone, u.language, u.contacts_erased
     from bookings b join users u on u.id = b.user_id
     where b.booking_number = any(${numbers})`);
 
@@ -32,7 +30,7 @@ export const markCancelled = (db, ids) =>
     update bookings b set cancelled = true from users u, destinations d
     where b.id = any(${ids}) and not b.cancelled and u.id = b.user_id and d.id = b.destination_id
     returning b.id, b.booking_number, b.start_date, d.name as destination_name,
-      u.contact_email, u.language`);
+      u.contact_email, u.contact_phone, u.language`);
 
 /** The bookings at those of `places` whose column `clock` is about to change. */
 export async function findBookingsToRetime(db, { table, link, clock }, places) {

@@ -83,10 +83,14 @@ export const freeSeatsOnLegs = (db, legIds) =>
     select s.leg_id, s.code, s.paid_by, t.position as traveller
     from freed s join travellers t on t.id = s.traveller_id order by t.position`);
 
+/** Overrides an unpaid hold, whose payment is then refunded if it succeeds. */
 export const blockSeats = (db, seats) =>
   db.all(sql`
     insert into seats (flight_id, code) select flight_id, code from ${inOrder(seats)}
-    on conflict (flight_id, code) do nothing returning flight_id, code`);
+    on conflict (flight_id, code) do update
+      set leg_id = null, class = null, held_by = null, held_for = null, held_price = null
+      where seats.held_by is not null and seats.traveller_id is null
+    returning flight_id, code`);
 
 export const unblockSeats = (db, seats) =>
   db.all(sql`

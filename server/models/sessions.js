@@ -26,6 +26,7 @@ export const deleteSessionsOf = (db, userIds) =>
 
 /** Sessions that began before `before`, unless their trip ends after it. */
 export const deleteOldSessions = (db, before) =>
-  db.run(sql`
+  db.all(sql`
     delete from sessions s where created_at < ${before}
-      and not exists (select from bookings where user_id = s.user_id and ends_at > ${before})`);
+      and not exists (select from bookings where user_id = s.user_id and ends_at > ${before})
+    returning id`);

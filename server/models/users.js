@@ -11,5 +11,5 @@ export const findGuideByEmail = (db, email) =>
 
 export const findContact = (db, bookingId) =>
   db.one(sql`
-    select u.contact_email, u.language from bookings b join users u on u.id = b.user_id
-    where b.id = ${bookingId}`);
+    select u.contact_email, u.contact_phone, u.language
+    from bookings b join users u on u.id = b.user_id where b.id = ${bookingId}`);

@@ -33,7 +33,7 @@ async function passenger(options) {
   return {
     booking_number,
     report: (...report) => server.import('flight-status', [status(...report)]),
-    schedule: (minutes, departs) =>
+    schedule: (minutes, departs, columns) =>
       server.import('flights', [
         {
           ref: out_flight,
@@ -43,6 +43,7 @@ async function passenger(options) {
           scheduled_dep: at(departs),
           scheduled_arr: at(departs + 345),
           updated_at: at(minutes),
+          ...columns,
         },
       ]),
     pickUp: (columns) =>
@@ -121,10 +122,23 @@ test('moving a booking to another flight alerts its traveller', async () => {
   const alertTexts = (await traveller.alerts()).map(({ texts }) => texts.en);
   assert.deepEqual(alertTexts, [
     {
-      title: 'You have been moved to flight SF 612',
+      title: 'You are now booked on SF 612',
       body: 'It leaves Oslo on 6 February at 09:00.',
     },
   ]);
+});
+
+test('removing a flight from a booking alerts its traveller', async () => {
+  const traveller = await passenger();
+  await traveller.updateBooking({ home_flight: null });
+  assert.deepEqual(await titles(traveller), ['You are no longer booked on SF 613']);
+});
+
+test('a change of airport alerts the passengers', async () => {
+  const traveller = await passenger();
+  await server.import('airports', [{ iata: 'BGO', city_nb: 'Bergen', time_zone: 'Europe/Oslo' }]);
+  await traveller.schedule(10, DAY, { from_iata: 'BGO' });
+  assert.deepEqual(await titles(traveller), ['SF 612 now flies BGO–LPA']);
 });
 
 test('a stale report or schedule never rewinds a flight', async () => {

@@ -12,6 +12,7 @@ const TEXTS = {
     aircraft_changed:
       'The aircraft has changed, and your seats are not on the new one. Please choose again.',
     trip_changed: 'Your trip has changed, so an excursion that no longer fits it is cancelled.',
+    excursion_cancelled: 'We have had to cancel an excursion that you had booked.',
     trip_cancelled: 'Your trip is cancelled, and so are the extras you had ordered.',
     other: 'What you paid for was no longer available when the payment came through.',
     next: 'The whole amount goes back to your card.',
@@ -25,6 +26,7 @@ const TEXTS = {
     aircraft_changed:
       'Vi har byttet flytype, og setene du valgte, finnes ikke lenger. Velg gjerne nye.',
     trip_changed: 'Reisen er endret, så en utflukt som ikke lenger passer, er avbestilt.',
+    excursion_cancelled: 'Vi har dessverre måttet avlyse en utflukt du hadde bestilt.',
     trip_cancelled: 'Reisen er avbestilt, så vi har også avbestilt tilleggene dine.',
     other: 'Det du betalte for, var ikke lenger tilgjengelig da betalingen gikk gjennom.',
     next: 'Hele beløpet går tilbake til kortet ditt.',

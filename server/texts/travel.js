@@ -8,7 +8,9 @@ const TEXTS = {
     flight: {
       cancelled: ({ flight_no }) => `${flight_no} is cancelled`,
       reinstated: ({ flight_no }) => `${flight_no} is flying after all`,
-      rebooked: ({ flight_no }) => `You have been moved to flight ${flight_no}`,
+      rebooked: ({ flight_no }) => `You are now booked on ${flight_no}`,
+      removed: ({ flight_no }) => `You are no longer booked on ${flight_no}`,
+      route: (flight) => `${flight.flight_no} now flies ${flight.from_iata}–${flight.to_iata}`,
       time: ({ flight_no }) => `New departure time for ${flight_no}`,
       gate: ({ flight_no, gate }) => `${flight_no} leaves from gate ${gate}`,
       newGate: ({ flight_no, gate }) => `New gate for ${flight_no}: ${gate}`,
@@ -28,7 +30,9 @@ const TEXTS = {
     flight: {
       cancelled: ({ flight_no }) => `${flight_no} er innstilt`,
       reinstated: ({ flight_no }) => `${flight_no} går likevel`,
-      rebooked: ({ flight_no }) => `Du er booket om til ${flight_no}`,
+      rebooked: ({ flight_no }) => `Du reiser nå med ${flight_no}`,
+      removed: ({ flight_no }) => `Du reiser ikke lenger med ${flight_no}`,
+      route: (flight) => `${flight.flight_no} flyr nå ${flight.from_iata}–${flight.to_iata}`,
       time: ({ flight_no }) => `Ny avgangstid for ${flight_no}`,
       gate: ({ flight_no, gate }) => `${flight_no} går fra gate ${gate}`,
       newGate: ({ flight_no, gate }) => `Ny gate for ${flight_no}: ${gate}`,
@@ -46,14 +50,16 @@ const TEXTS = {
 const dateAndTime = (date, time, language) =>
   TEXTS[language].when(formatDate(date, language, 'dayMonth'), time);
 
-/** `news` is from `flightNews`. */
-export function flightNotice(news, flight, language) {
+/** `changeType` is a key of `TEXTS[language].flight`. */
+export function formatFlightNotice(changeType, flight, language) {
   const texts = TEXTS[language];
   const { latest_dep, from_zone, from_city, gate } = flight;
   const zone = zoneAround(latest_dep, from_zone);
   const when = dateAndTime(localDate(zone, latest_dep), localTime(zone, latest_dep), language);
-  const title = texts.flight[news](flight);
-  if (news === 'cancelled') return { title, body: texts.wasToLeave(from_city[language], when) };
+  const title = texts.flight[changeType](flight);
+  if (changeType === 'cancelled' || changeType === 'removed') {
+    return { title, body: texts.wasToLeave(from_city[language], when) };
+  }
 
   const leaves = texts.leaves(from_city[language], when);
   return { title, body: gate ? `${leaves} ${texts.gate(gate)}` : leaves };

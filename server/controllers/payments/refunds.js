@@ -8,6 +8,7 @@ import { findContact } from '../../models/users.js';
 import { refundMail, refundNotice } from '../../texts/refunds.js';
 import { fromNow } from '../../time.js';
 import { alertBookings } from '../alerts.js';
+import { queueContactMessage } from '../contactMessages.js';
 
 /** Owes the whole payment back, once however often it is asked. The sweep pays it. */
 export const refundPayment = (tx, paymentId, reason) =>
@@ -21,8 +22,10 @@ export async function refundUnfulfilled(tx, { id, booking_id, amount }, reason) 
     path: '/payments',
     text: (language) => refundNotice({ amount, reason }, language),
   });
-  const { contact_email: to, language } = await findContact(tx.db, booking_id);
-  if (to) await tx.queue.add(tx.db, 'mail', [{ to, ...refundMail({ amount, reason }, language) }]);
+  const contact = await findContact(tx.db, booking_id);
+  const mail = refundMail({ amount, reason }, contact.language);
+  const { title, body } = refundNotice({ amount, reason }, contact.language);
+  await queueContactMessage(tx, contact, { mail, smsText: `${title}. ${body}` });
 }
 
 async function payRefund(context, { id, payment_id, booking_id, amount, reason }) {

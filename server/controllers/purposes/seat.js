@@ -14,7 +14,7 @@ import {
   sellHeldSeats,
 } from '../../models/seats.js';
 import { conflict, notFound, Refusal } from '../../refusal.js';
-import { flightChanged, legOnSale } from '../legSales.js';
+import { legOnSale } from '../legSales.js';
 
 const PROBLEMS = {
   unknown_traveller: 'A traveller is not on this booking',
@@ -67,7 +67,9 @@ export const seatPurpose = {
   async fulfil({ db, clock }, { booking, payment }) {
     const { leg_id, seats: picks } = payment.purchase;
     const held = (await findHeldSeats(db, leg_id)).filter((seat) => seat.held_by === payment.id);
-    if (held.length < picks.length) throw flightChanged();
+    if (held.length < picks.length) {
+      throw conflict('seat_unavailable', 'An import removed the hold on a seat');
+    }
 
     const leg = await findLegForSale(db, booking.id, leg_id);
     const before = await findOwnedSeats(db, leg_id);

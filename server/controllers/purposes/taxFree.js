@@ -6,7 +6,7 @@ import { insertRows } from '../../models/rows.js';
 import { deletePendingOrder, findGoodsToOrder, findOrder } from '../../models/taxFree.js';
 import { conflict, Refusal } from '../../refusal.js';
 import { todayAtHome } from '../../time.js';
-import { flightChanged, legOnSale } from '../legSales.js';
+import { legOnSale } from '../legSales.js';
 import { concludeOrder } from '../taxFree.js';
 
 async function describeLines(tx, leg, { lines, alcohol_for }) {
@@ -39,7 +39,7 @@ export const taxFreePurpose = {
 
   async fulfil(tx, { booking, payment }) {
     const order = await findOrder(tx.db, booking.id, payment.id);
-    if (!order.leg_id) throw flightChanged();
+    if (!order.leg_id) throw conflict('flight_changed', 'The flight has changed');
     await concludeOrder(tx, order, 'placed');
   },
 

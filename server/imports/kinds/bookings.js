@@ -47,6 +47,7 @@ export const bookingKinds = {
       is_group: optional(flag, false),
       is_special: optional(flag, false),
       cancelled: optional(flag, false),
+      updated_at: optional(column.instant),
     },
     save: saveBookings,
   },

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 
 import { lockCatalogue, repriceDepartures, repriceProducts } from '../../controllers/offers.js';
 import { refreshSearchWords } from '../../controllers/search/entries.js';
+import { reconcileStock } from '../../controllers/stock.js';
 import { findRoomOwners } from '../../models/offers.js';
 import { upsertRows } from '../../models/rows.js';
 import * as column from '../columns.js';
@@ -97,6 +98,9 @@ export const catalogueKinds = {
         'departures',
         records.map((record) => ({ ...record, child_price: record.child_price ?? record.price })),
       ),
-    after: repriceDepartures,
+    async after(tx, departureIds) {
+      await repriceDepartures(tx, departureIds);
+      await reconcileStock(tx, { departureIds });
+    },
   },
 };

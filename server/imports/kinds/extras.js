@@ -1,7 +1,7 @@
 import { seatCode } from '@solferd/rules/extras.js';
 import { CATEGORIES } from '@solferd/rules/taxFree.js';
 
-import { followExcursions, saveExcursionDates } from '../../controllers/excursions.js';
+import { saveExcursionDates, touchExcursionBookings } from '../../controllers/excursionImports.js';
 import { saveSeatsSoldElsewhere } from '../../controllers/seats.js';
 import * as column from '../columns.js';
 
@@ -30,7 +30,7 @@ export const extrasKinds = {
       duration_min: integer(1, 10_000),
       photo_url: optional(column.mediaUrl),
     },
-    after: followExcursions,
+    after: touchExcursionBookings,
   },
 
   'excursion-dates': {
@@ -42,6 +42,7 @@ export const extrasKinds = {
       time: column.time,
       ...bilingual('meeting_place', text()),
       capacity: integer(0, 100_000),
+      cancelled: optional(column.flag, false),
     },
     save: saveExcursionDates,
   },

@@ -5,7 +5,7 @@ import { saveFlights, saveFlightStatus } from '../../controllers/flights.js';
 import { findFlightIdsByLayout } from '../../models/flights.js';
 import * as column from '../columns.js';
 
-const { checked, instantIn, optional, text } = column;
+const { checked, instantIn, keepIfOmitted, optional, text } = column;
 
 const rowNumbers = optional(column.listOf(column.integer(1, 99)), []);
 
@@ -44,7 +44,7 @@ export const flightKinds = {
         (flight) => arrivalFault(flight.scheduled_dep, flight.scheduled_arr),
       ),
       // Removing the layout refunds all sold seats, so it requires an explicit null.
-      seat_layout: column.keepIfOmitted(column.reference('seat_layouts', 'seat_layout_id')),
+      seat_layout: keepIfOmitted(column.reference('seat_layouts', 'seat_layout_id')),
       updated_at: column.instant,
     },
     save: saveFlights,
@@ -56,14 +56,14 @@ export const flightKinds = {
     columns: {
       flight: column.reference('flights', 'flight_id'),
       status: column.oneOf('scheduled', 'delayed', 'boarding', 'departed', 'landed', 'cancelled'),
-      latest_dep: optional(instantIn(({ flight }) => flight?.from_zone)),
+      latest_dep: keepIfOmitted(instantIn(({ flight }) => flight?.from_zone)),
       latest_arr: checked(
-        optional(instantIn(({ flight }) => flight?.to_zone)),
+        keepIfOmitted(instantIn(({ flight }) => flight?.to_zone)),
         (report, { flight }) =>
           arrivalFault(report.latest_dep ?? flight?.scheduled_dep, report.latest_arr),
       ),
-      terminal: optional(text(10)),
-      gate: optional(text(10)),
+      terminal: keepIfOmitted(text(10)),
+      gate: keepIfOmitted(text(10)),
       updated_at: column.instant,
     },
     save: saveFlightStatus,

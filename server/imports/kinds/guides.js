@@ -13,7 +13,7 @@ export const guideKinds = {
       email: column.email,
       destination: column.reference('destinations', 'guide_destination_id'),
       language: column.optional(column.oneOf(...LANGUAGES), 'nb'),
-      active: column.optional(column.flag, true),
+      active: column.keepIfOmitted(column.flag),
     },
     save: saveGuides,
   },
