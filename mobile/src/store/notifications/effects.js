@@ -9,7 +9,7 @@ import { starToggled } from '../plan/slice';
 import { languageChosen, selectLanguage } from '../settings/slice';
 import { tripReceived } from '../trip/slice';
 import { refreshTrip } from '../trip/thunks';
-import { remindersOf } from './reminders';
+import { buildReminders } from './reminders';
 import { permissionRead, selectWanted, topicSwitched } from './slice';
 
 // The permission can be changed in the system settings while the app is in the background.
@@ -32,7 +32,7 @@ function refreshOtherTrips(_action, { dispatch, getState }) {
 function scheduleReminders({ getState, extra: { notifications } }) {
   const state = getState();
   return notifications.schedule(
-    selectWanted(state, 'reminders') ? remindersOf(state, Date.now()) : [],
+    selectWanted(state, 'reminders') ? buildReminders(state, Date.now()) : [],
   );
 }
 

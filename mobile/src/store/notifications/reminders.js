@@ -1,7 +1,7 @@
 import { tripReminders } from '@solferd/rules/reminders.js';
 
-import { wordsFor } from '../../hooks/useWords';
 import { i18n } from '../../i18n';
+import { createFormatters } from '../../utils/formatters';
 import { momentText } from '../../utils/momentText';
 import { selectLanguage } from '../settings/slice';
 
@@ -13,9 +13,9 @@ function whenOf({ kind, date, time }, words) {
 }
 
 /** The reminders of every booking on this phone, soonest first. */
-export function remindersOf(state, now) {
+export function buildReminders(state, now) {
   const language = selectLanguage(state);
-  const words = wordsFor(i18n.getFixedT(language), language);
+  const words = createFormatters(i18n.getFixedT(language), language);
   const pockets = Object.entries(state.pockets).filter(([, pocket]) => pocket.trip.data);
 
   return pockets

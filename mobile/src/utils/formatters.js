@@ -1,0 +1,48 @@
+import { splitMinutes } from '@solferd/rules/countdown.js';
+import { formatDate } from '@solferd/rules/dateText.js';
+import { formatMoney } from '@solferd/rules/money.js';
+import { localDate, localTime } from '@solferd/rules/zones.js';
+
+const getDeviceZone = (instant) => [{ from: 0, offset: -new Date(instant).getTimezoneOffset() }];
+
+const MAX_NO_WRAP_LENGTH = 14;
+
+const preventWrap = (fact) =>
+  fact.length > MAX_NO_WRAP_LENGTH ? fact : fact.replaceAll(' ', '\u00a0');
+
+/** `t`, and the formatters of money, dates and problems for `language`. */
+export function createFormatters(t, language) {
+  const date = (day, style) => formatDate(day, language, style);
+
+  return {
+    t,
+    language,
+    money: (amount) => formatMoney(amount, language),
+    decimal: (number) => String(number).replace('.', language === 'nb' ? ',' : '.'),
+    degrees: (celsius) => `${Math.round(celsius)}°`.replace('-', '−'),
+    /** Short facts on one line, leaving out the empty ones. A line breaks between them, not within. */
+    facts: (...parts) => parts.filter(Boolean).map(preventWrap).join('\u00a0· '),
+    date,
+    dateRange: (from, to) => `${date(from, 'short')} – ${date(to, 'short')} ${to.slice(0, 4)}`,
+
+    /** An instant on a zone's clocks, or with no zone, on the phone's own. */
+    time: (instant, zone = getDeviceZone(instant)) => localTime(zone, instant),
+    day: (instant, zone = getDeviceZone(instant)) => date(localDate(zone, instant)),
+    dateTime: (instant, zone = getDeviceZone(instant)) =>
+      t('common.dateTime', {
+        date: date(localDate(zone, instant), 'dayMonth'),
+        time: localTime(zone, instant),
+      }),
+
+    /** "5 h 45 min", "4 h" or "20 min". */
+    duration(total) {
+      return Object.entries(splitMinutes(total))
+        .filter(([unit, count]) => count > 0 || (total === 0 && unit === 'minutes'))
+        .map(([unit, count]) => `${count}\u00a0${t(`units.${unit}`)}`)
+        .join(' ');
+    },
+
+    /** What to tell the user about a problem from the API. Its details can be used in the text. */
+    explain: (problem) => t([`errors.${problem.code}`, 'errors.unknown'], { replace: problem }),
+  };
+}
