@@ -1,6 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Agent } from 'node:http';
+
 import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+
+// Loading a test file blocks the event loop for so long that the server closes pooled sockets.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 // `useScrollViewOffset` needs a native view tag, which the test renderer does not have.
