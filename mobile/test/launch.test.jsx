@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LINK_LOST } from '../src/api/realtime';
 import { files } from '../src/device/files';
+import { attemptChanged, purchaseBegun } from '../src/store/payment/slice';
 import { createTravellerSession } from './support/api';
 import { disk } from './support/fileSystem';
 import { renderApp } from './support/renderApp';
@@ -75,4 +76,18 @@ test('a storage read that fails at launch can be retried, and the session is int
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByRole('timer')).toBeOnTheScreen();
+});
+
+test('a payment whose result is unknown reopens Payment at launch', async () => {
+  const session = await createTravellerSession();
+  const { store, restart } = await renderApp({ session });
+  const purchase = { account: session.account.id, options: [{ kind: 'full', amount: 900 }] };
+  await act(async () => {
+    store.dispatch(purchaseBegun(purchase));
+    store.dispatch(attemptChanged({ key: 'payment-key', amount: 900, state: 'open' }));
+  });
+
+  restart({ payments: { lookUp: async () => ({ status: 'pending' }) } });
+
+  expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
 });

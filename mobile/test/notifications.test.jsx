@@ -58,7 +58,7 @@ test('reminders cover every booking, and follow sign-outs, the language and thei
   expect(scheduled('account')).toEqual(new Set([active]));
 
   await act(async () => store.dispatch(languageChosen('nb')));
-  expect(scheduled('title')).toContain('Taxfree stenger');
+  expect(scheduled('title')).toContain('Frist for taxfree');
 
   await userEvent.press(screen.getByRole('switch', { name: /Påminnelser/ }));
   await waitFor(() => expect(notifications.schedule).toHaveBeenLastCalledWith([]));
@@ -82,4 +82,16 @@ test('a tap that starts the app opens its screen in its own booking', async () =
   const { store } = await restart();
   expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeOnTheScreen();
   expect(store.getState().accounts.activeId).toBe(other);
+});
+
+test('taps are handled only after the launch redirect', async () => {
+  const homeTabs = [];
+  function onTap() {
+    homeTabs.push(screen.queryByRole('tab', { name: 'Explore', selected: true }));
+  }
+
+  await renderApp({ notifications: { ...phone, onTap } });
+
+  await waitFor(() => expect(homeTabs).toHaveLength(1));
+  expect(homeTabs[0]).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { accountChosen, selectAccount } from '../store/accounts/slice';
@@ -9,14 +10,18 @@ import { useParts } from './useParts';
 export function useNotificationTaps() {
   const store = useStore();
   const { notifications } = useParts();
+  const pathname = usePathname();
 
-  useEffect(
-    () =>
-      notifications.onTap(({ account, path }) => {
-        if (!selectAccount(store.getState(), account)) return;
-        store.dispatch(accountChosen(account));
-        startOverAt(path);
-      }),
-    [notifications, store],
-  );
+  // The launch redirect from '/' would replace a screen that a tap opened just before it.
+  const [hasLaunched, setHasLaunched] = useState(false);
+  if (!hasLaunched && pathname !== '/') setHasLaunched(true);
+
+  useEffect(() => {
+    if (!hasLaunched) return undefined;
+    return notifications.onTap(({ account, path }) => {
+      if (!selectAccount(store.getState(), account)) return;
+      store.dispatch(accountChosen(account));
+      startOverAt(path);
+    });
+  }, [hasLaunched, notifications, store]);
 }

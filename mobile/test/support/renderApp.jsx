@@ -23,13 +23,23 @@ let runningApp;
 
 afterEach(() => runningApp?.stop());
 
+const forwardRequest = (_request, forward) => forward();
+
+/** Returns `disconnect()`, after which no request settles, as in a process that has ended. */
 function installInterceptor(store, interceptRequest) {
   const extra = store.dispatch((_dispatch, _getState, extraArgument) => extraArgument);
   const { send } = extra;
-  extra.send = (request, caller) => interceptRequest(request, () => send(request, caller));
+  let isConnected = true;
+  extra.send = (request, caller) =>
+    interceptRequest(request, () => send(request, caller)).finally(() =>
+      isConnected ? undefined : new Promise(() => {}),
+    );
+  return function disconnect() {
+    isConnected = false;
+  };
 }
 
-function startApp({ interceptRequest, ...parts }) {
+function startApp({ interceptRequest = forwardRequest, ...parts }) {
   // A real server responds at any time, so `act` cannot enclose every state update.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
@@ -48,13 +58,14 @@ function startApp({ interceptRequest, ...parts }) {
     ...parts,
   });
   const store = createStore.mock.results.at(-1).value;
-  if (interceptRequest) installInterceptor(store, interceptRequest);
+  const disconnect = installInterceptor(store, interceptRequest);
   resetRoutes();
   const view = render(<Root />, { wrapper: View });
 
   runningApp = {
     stop() {
       runningApp = undefined;
+      disconnect();
       view.unmount();
       stopStore(store);
     },
@@ -82,7 +93,7 @@ export async function renderApp({ session, path, ...parts } = {}) {
   await AsyncStorage.clear();
   const phone = { secrets: createMemorySecrets(), ...parts };
   const app = startApp(phone);
-  await screen.findByRole('tab', { name: 'Profile' });
+  await screen.findByRole('tab', { name: 'Explore', selected: true });
   if (session) await signIn(app, session);
   if (path) await openPath(path);
 
