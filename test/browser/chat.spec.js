@@ -222,7 +222,7 @@ test('a wait turns urgent at 20 minutes, and both sides see it escalated at 30',
 
   server.clock.advance(30 * MINUTE);
   await server.sweep();
-  await expect(desk.text('Escalated')).toBeVisible();
+  await expect(desk.text('Escalated', EXACT)).toBeVisible();
   await expect(app.text('Sorry for the wait')).toBeVisible();
 });
 

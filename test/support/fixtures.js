@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { seedDemo } from '@solferd/dev/demo/index.js';
+import sql from 'sql-template-tag';
 
 import { attachApp } from './app.js';
 import { startTestServer } from './server.js';
@@ -8,6 +9,13 @@ import { serveWeb } from './webBuild.js';
 export { expect };
 
 const FOR_EACH_WORKER = { scope: 'worker', timeout: 180_000 };
+
+/** Also deletes the forecasts and throttles, whose timestamps can now lie in the future. */
+async function resetServerClock({ clock, context }) {
+  clock.reset();
+  await context.db.run(sql`delete from weather_days`);
+  await context.db.run(sql`delete from throttles`);
+}
 
 export const test = base.extend({
   web: [
@@ -44,7 +52,7 @@ export const test = base.extend({
       phones.push(phone);
       return phone;
     });
-    server.clock.reset();
+    await resetServerClock(server);
     const complaints = phones.flatMap((phone) => phone.complaints);
     await Promise.all(phones.map(({ page }) => page.context().close()));
     expect(complaints, 'console errors and warnings').toEqual([]);
