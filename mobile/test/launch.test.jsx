@@ -81,7 +81,13 @@ test('a storage read that fails at launch can be retried, and the session is int
 test('a payment whose result is unknown reopens Payment at launch', async () => {
   const session = await createTravellerSession();
   const { store, restart } = await renderApp({ session });
-  const purchase = { account: session.account.id, options: [{ kind: 'full', amount: 900 }] };
+  const purchase = {
+    account: session.account.id,
+    title: 'Gran Canaria',
+    lines: [],
+    total: 900,
+    options: [{ kind: 'full', amount: 900 }],
+  };
   await act(async () => {
     store.dispatch(purchaseBegun(purchase));
     store.dispatch(attemptChanged({ key: 'payment-key', amount: 900, state: 'open' }));
