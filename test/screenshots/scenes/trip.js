@@ -1,3 +1,4 @@
+import { reportFlight } from '../../support/holiday.js';
 import { breakDown, DAY_IN_MINUTES, openTile, shows, signedIn, stall } from '../steps.js';
 
 const NO_FLIGHTS = { out_flight: null, home_flight: null };
@@ -53,6 +54,12 @@ export const scenes = {
     await signedIn(stage, { type: 'hotel', destination: 'crete', ...NO_FLIGHTS });
     await stage.app.goOffline();
     await shows(stage.app, 'common.offline');
+  },
+
+  async 'trip-flight-cancelled'(stage) {
+    const booking = await signedIn(stage);
+    await reportFlight(stage.server, booking.out_flight, { status: 'cancelled' });
+    await shows(stage.app, 'trip.greeting.flightCancelled');
   },
 
   async 'trip-loading'(stage) {

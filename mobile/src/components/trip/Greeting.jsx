@@ -18,7 +18,7 @@ function TripDay() {
   );
 }
 
-/** Replaces the countdown when `status` is 'travelling', 'completed' or 'cancelled'. */
+/** Replaces the countdown for `status` 'travelling', 'completed', 'cancelled' or 'flightCancelled'. */
 export function Greeting({ status }) {
   const { t } = useWords();
   const travelling = status === 'travelling';

@@ -19,9 +19,45 @@ const PICTURE_HEIGHT_RATIO = 0.28;
 const MAX_PICTURE_HEIGHT = 260;
 const TITLE_OVERLAP_RATIO = 0.28;
 
+function TripStatus({ status }) {
+  const { t } = useWords();
+  const { booking, legs } = useTrip();
+  const outboundLeg = legs.find((leg) => leg.direction === 'out');
+
+  if (status === 'completed' || status === 'cancelled') {
+    return (
+      <>
+        <Greeting status={status} />
+        <Button label={t('trip.findNext')} onPress={() => router.navigate('/explore')} />
+      </>
+    );
+  }
+  if (outboundLeg?.status === 'cancelled') {
+    return (
+      <>
+        <Greeting status="flightCancelled" />
+        <Button label={t('trip.getHelp')} onPress={() => router.navigate('/ask')} />
+      </>
+    );
+  }
+  return (
+    <>
+      {status === 'travelling' ? (
+        <Greeting status={status} />
+      ) : (
+        <Countdown
+          to={booking.departure_at}
+          label={t('trip.countdown', { context: outboundLeg ? undefined : booking.type })}
+        />
+      )}
+      <NextMoment />
+    </>
+  );
+}
+
 export function TripHero({ status }) {
-  const { t, dateRange } = useWords();
-  const { booking, destination, legs } = useTrip();
+  const { dateRange } = useWords();
+  const { booking, destination } = useTrip();
   const { height: windowHeight } = useWindowDimensions();
   const pictureHeight = Math.min(
     Math.round(windowHeight * PICTURE_HEIGHT_RATIO),
@@ -31,8 +67,6 @@ export function TripHero({ status }) {
     height: pictureHeight,
     marginBottom: -pictureHeight * TITLE_OVERLAP_RATIO,
   };
-  const ended = status === 'completed' || status === 'cancelled';
-  const hasOutboundFlight = legs.some((leg) => leg.direction === 'out');
 
   return (
     <NavyPanel>
@@ -53,19 +87,7 @@ export function TripHero({ status }) {
           {`${destination.country} · ${dateRange(booking.start_date, booking.end_date)}`}
         </Text>
       </Column>
-      {ended || status === 'travelling' ? (
-        <Greeting status={status} />
-      ) : (
-        <Countdown
-          to={booking.departure_at}
-          label={t('trip.countdown', { context: hasOutboundFlight ? undefined : booking.type })}
-        />
-      )}
-      {ended ? (
-        <Button label={t('trip.findNext')} onPress={() => router.navigate('/explore')} />
-      ) : (
-        <NextMoment />
-      )}
+      <TripStatus status={status} />
     </NavyPanel>
   );
 }

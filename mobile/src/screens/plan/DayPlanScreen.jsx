@@ -20,6 +20,9 @@ import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { calendarFile } from '../../utils/calendar';
 
+// A two-week trip and its deadlines, so that the footer doesn't move as rows are added.
+const INITIAL_DAY_COUNT = 18;
+
 function StarHint() {
   const { t } = useWords();
   const { hotel } = useTrip();
@@ -82,6 +85,7 @@ export default function DayPlanScreen() {
         data={visibleDays}
         keyExtractor={({ date }) => date}
         renderItem={({ item }) => <PlanDay day={item} today={today} nextId={next?.id} />}
+        initialNumToRender={INITIAL_DAY_COUNT}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         contentContainerStyle={screenContent}
