@@ -8,7 +8,7 @@ import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
-import { ProblemNotice } from '../../components/Notice';
+import { Notice, ProblemNotice } from '../../components/Notice';
 import { PriceBar } from '../../components/Price';
 import { Departures } from '../../components/product/Departures';
 import { Films } from '../../components/product/Films';
@@ -41,12 +41,15 @@ function Gone() {
 function BookBar({ product, choice: { query, selected, wish } }) {
   const { t, date } = useWords();
   const startBooking = useStartBooking();
-  const isUnavailable = Boolean(query.currentData) && !selected;
+  if (query.currentData && !selected)
+    return (
+      <Notice tone="warning" icon="calendar-remove-outline" title={t('product.unavailable')} />
+    );
   return (
     <PriceBar
       caption={selected && t('product.eachOn', { date: date(selected.date, 'short') })}
       amount={selected?.price_each}
-      label={t(isUnavailable ? 'product.unavailable' : 'product.book')}
+      label={t('product.book')}
       disabled={!selected}
       onPress={() =>
         startBooking(product, { departureId: selected?.id, partySize: wish.travellers })
