@@ -9,6 +9,16 @@ import { handlersFor } from './middleware/route.js';
 import { limitRequests } from './middleware/rateLimit.js';
 import { routes } from './routes/index.js';
 
+const HELMET_OPTIONS = {
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // These headers only affect HTML documents or retired browsers, and the API serves no HTML.
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 const listOf = (setting) => setting?.split(',').map((item) => item.trim());
 
 export function createApp(context, extraRoutes) {
@@ -19,7 +29,7 @@ export function createApp(context, extraRoutes) {
   app.set('etag', false);
 
   app.use(observeRequests(context));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(helmet(HELMET_OPTIONS));
   if (CORS_ORIGINS) {
     app.use(cors({ origin: listOf(CORS_ORIGINS), exposedHeaders: ['ETag'], maxAge: 7200 }));
   }

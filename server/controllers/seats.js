@@ -21,7 +21,7 @@ export async function showSeatMap({ db }, { session, params }) {
   const seats = seatTexts(map.layout_json).map(({ code, free, taken }) =>
     codes.has(code) ? taken : free,
   );
-  return Buffer.from(`{"layout":${map.layout_json},"seats":[${seats.join(',')}]}`);
+  return `{"layout":${map.layout_json},"seats":[${seats.join(',')}]}`;
 }
 
 /** A seat that is sold in the app is neither blocked nor freed. */

@@ -16,10 +16,9 @@ export function tripVersion({ clock }, { session, language }) {
 }
 
 export async function showTrip({ db, clock }, { session, language }) {
-  const trip = await findTrip(db, session.booking_id, language);
-  const { booking, destination, legs } = trip;
-  const airportZones = legs.flatMap((leg) => [leg.from_zone, leg.to_zone]);
-  booking.status = bookingStatus(booking, clock.now());
-  trip.zones = zonesAround(booking.start_date, [HOME_ZONE, destination.time_zone, ...airportZones]);
-  return trip;
+  const status = bookingStatus(session.trip, clock.now());
+  const trip = await findTrip(db, session.booking_id, { status, language });
+  const zones = zonesAround(trip.start_date, [HOME_ZONE, ...trip.zone_names]);
+  // Inserts `zones` before the closing brace, which avoids parsing the trip's JSON.
+  return `${trip.json.slice(0, -1)},"zones":${JSON.stringify(zones)}}`;
 }

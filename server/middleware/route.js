@@ -4,6 +4,12 @@ import express from 'express';
 import { parseInput } from '../refusal.js';
 import { admit } from './access.js';
 
+function sendJson(response, json) {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Length', Buffer.byteLength(json));
+  response.end(json);
+}
+
 /** Turns one entry of the route table (see `routes/index.js`) into Express handlers. */
 export function handlersFor(context, route) {
   async function checkAccess(request, response, next) {
@@ -31,8 +37,8 @@ export function handlersFor(context, route) {
 
     const result = await route.handle(context, call);
     if (route.file) return response.attachment(result.name).type(route.file).send(result.content);
-    if (Buffer.isBuffer(result)) return response.type('json').send(result);
-    return result === undefined ? response.status(204).end() : response.json(result);
+    if (result === undefined) return response.status(204).end();
+    return sendJson(response, typeof result === 'string' ? result : JSON.stringify(result));
   }
 
   // Access comes first, so that a stranger's body is never read.

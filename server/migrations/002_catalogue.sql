@@ -17,6 +17,8 @@ create table products (
   price_from integer,
   rating real not null check (rating between 0 and 5),
   media_urls text[] not null,
+  -- The first of media_urls that is not a film.
+  photo_url text,
   facts jsonb not null,
   -- Refs of themes.
   themes text[] not null,

@@ -2,26 +2,29 @@ import { USUAL_PARTY } from '@solferd/rules/search.js';
 import { memoize } from 'es-toolkit';
 import sql from 'sql-template-tag';
 
-import { asArray, asObject, inLanguage } from './fragments.js';
+import { asArray, asObject, inLanguage, toJsonText } from './fragments.js';
 import { hotelById } from './trip.js';
 
-const productText = memoize((language) => {
+const buildProductSql = memoize((language) => {
   const lang = inLanguage(language);
   const destination = sql`
     select id, name ->> ${lang} as name, country ->> ${lang} as country,
       tagline ->> ${lang} as tagline, lat, lng, photo_url, air_c, sea_c
     from destinations where id = p.destination_id`;
-  return sql`
-    select p.id, p.destination_id, p.type, p.name ->> ${lang} as name, p.rating,
-      to_json(p.media_urls) as media_urls, p.facts ->> ${lang} as facts,
+  const product = sql`
+    select p.id, p.destination_id, p.type, p.name ->> ${lang} as name, p.rating, p.media_urls,
+      p.facts ->> ${lang} as facts,
       (select min(prices[$3]) from offers where product_id = p.id and date > $2) as price_from,
       ${asObject(destination)} as destination,
       ${asObject(hotelById(sql`p.hotel_id`, lang))} as hotel
-    from products p where p.id = $1`.text;
+    from products p where p.id = $1`;
+  return sql`select ${toJsonText(product)} as json`.text;
 });
 
-export const findProduct = (db, id, today, language) =>
-  db.one({ text: productText(language), values: [id, today, USUAL_PARTY] });
+export async function findProductJson(db, id, today, language) {
+  const row = await db.one({ text: buildProductSql(language), values: [id, today, USUAL_PARTY] });
+  return row.json;
+}
 
 /** The featured places and the themes that have anything on sale. */
 export function findInspiration(db, language) {

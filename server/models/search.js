@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 import sql, { join, raw } from 'sql-template-tag';
 import { NIL } from 'uuid';
 
-import { asArray, inLanguage } from './fragments.js';
+import { asObject, inLanguage, toJsonText } from './fragments.js';
 
 export const PAGE_SIZE = 20;
 export const FEW_OFFERS = 600;
@@ -99,33 +99,40 @@ function hits(shape) {
   return shape.start === 'prices' ? cheapestOfAll(shape) : cheapestOfEntries(shape);
 }
 
-const pageText = memoize(
+const selectCard = (lang) => sql`
+  select p.id, p.type, p.name ->> ${lang} as name, d.name ->> ${lang} as destination_name,
+    d.country ->> ${lang} as country, p.rating, coalesce(p.photo_url, d.photo_url) as photo_url,
+    hit.price as price_from, hit.date, hit.nights
+  from products p join destinations d on d.id = p.destination_id where p.id = hit.product_id`;
+
+const buildPageSql = memoize(
   (shape) => {
-    const lang = inLanguage(shape.language);
-    const cards = sql`
-      select card.*, hit.price as price_from, hit.date, hit.nights, hit.position
-      from (${hits(shape)}) hit, lateral (
-        select p.id, p.type, p.name ->> ${lang} as name, d.name ->> ${lang} as destination_name,
-          d.country ->> ${lang} as country, p.rating, p.media_urls, d.photo_url as place_photo_url
-        from products p join destinations d on d.id = p.destination_id
-        where p.id = hit.product_id limit 1) card
-      order by hit.position, hit.product_id`;
-    return sql`with ${WISH} select ${asArray(cards)} as cards`.text;
+    const pageSize = raw(String(PAGE_SIZE));
+    const card = asObject(selectCard(inLanguage(shape.language)));
+    const page = sql`
+      select coalesce(json_agg(${card}) filter (where number <= ${pageSize}), '[]') as items,
+        case when count(*) > ${pageSize}
+          then max(position || '_' || product_id) filter (where number = ${pageSize})
+        end as next_cursor
+      from (
+        select *, row_number() over (order by position, product_id) as number
+        from (${hits(shape)}) unnumbered) hit`;
+    return sql`with ${WISH} select ${toJsonText(page)} as json`.text;
   },
   { getCacheKey: (shape) => Object.values(shape).join() },
 );
 
 /**
- * One more than a page of cards. `start` says what is read first: the few entries with the
- * `words`, the few offers on the `dates`, all offers by their `prices`, or all entries in `order`.
+ * Returns `{ items, next_cursor }` as JSON text. `start` selects the driving scan: the entries with
+ * the `words`, the offers on the `dates`, all offers by `prices`, or all entries in sort `order`.
  */
-export async function findPage(db, wish, { start, sort, language }) {
+export async function findPageJson(db, wish, { start, sort, language }) {
   const filters =
     start === 'prices'
       ? { party: wish.party, hasType: Boolean(wish.type) }
       : { hasWords: Boolean(wish.words) };
-  const text = pageText({ start, sort, language, ...filters });
-  return (await db.one({ text, values: valuesOf(wish) })).cards;
+  const text = buildPageSql({ start, sort, language, ...filters });
+  return (await db.one({ text, values: valuesOf(wish) })).json;
 }
 
 const countText = sql`

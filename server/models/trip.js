@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import sql from 'sql-template-tag';
 
 import { excursionBookingsOfTrip } from './excursions.js';
-import { asArray, asObject, inLanguage } from './fragments.js';
+import { asArray, asObject, inLanguage, toJsonText } from './fragments.js';
 import { listItemsOfTrip } from './lists.js';
 import { seatsOfLeg } from './seats.js';
 import { taxFreeOrdersOfTrip } from './taxFree.js';
@@ -13,7 +13,7 @@ const booking = (lang) => sql`
     b.hotel_id, b.title ->> ${lang} as title, b.room_type ->> ${lang} as room_type, b.start_date,
     b.end_date, b.planned_end_date, utc(b.departure_at) as departure_at,
     utc(b.starts_at) as starts_at, utc(b.ends_at) as ends_at, b.total_amount, b.deposit_amount,
-    b.paid_amount, b.currency, b.balance_due_date, b.cancelled, b.revision`;
+    b.paid_amount, b.currency, b.balance_due_date, b.cancelled, b.revision, $2::text as status`;
 
 const travellers = sql`
   select id, booking_id, name, birth_date from travellers where booking_id = b.id order by position`;
@@ -60,10 +60,18 @@ const payments = sql`
   where p.booking_id = b.id and p.amount > 0 and (p.status = 'succeeded' or r.id is not null)
   order by p.created_at desc`;
 
+const zoneNames = sql`
+  select time_zone from destinations where id = b.destination_id
+  union all
+  select a.time_zone from flight_legs l
+  join flights f on f.id = l.flight_id
+  join airports a on a.iata in (f.from_iata, f.to_iata)
+  where l.booking_id = b.id`;
+
 // Composing the statement costs more than sending it, so each language's text is made once.
-const tripText = memoize((language) => {
+const buildTripSql = memoize((language) => {
   const lang = inLanguage(language);
-  return sql`
+  const trip = sql`
     select ${asObject(booking(lang))} as booking,
       ${asArray(travellers)} as travellers,
       ${asArray(legs(lang))} as legs,
@@ -73,9 +81,12 @@ const tripText = memoize((language) => {
       ${asArray(payments)} as payments,
       ${asArray(listItemsOfTrip)} as list_items,
       ${asArray(excursionBookingsOfTrip(lang))} as excursion_bookings,
-      ${asArray(taxFreeOrdersOfTrip(lang))} as tax_free_orders
+      ${asArray(taxFreeOrdersOfTrip(lang))} as tax_free_orders`;
+  return sql`
+    select ${toJsonText(trip)} as json, b.start_date, array(${zoneNames}) as zone_names
     from bookings b where b.id = $1`.text;
 });
 
-export const findTrip = (db, bookingId, language) =>
-  db.one({ text: tripText(language), values: [bookingId] });
+/** Returns the trip as `json` text, and the `start_date` and `zone_names` for its UTC offsets. */
+export const findTrip = (db, bookingId, { status, language }) =>
+  db.one({ text: buildTripSql(language), values: [bookingId, status] });

@@ -21,7 +21,7 @@ import { tripRoutes } from './trip.js';
  * - `access`: 'public', 'operator', or a list of roles ('traveller', 'guide', 'checkout')
  * - `params`, `query`, `headers`, `body`: zod schemas; `bodyLimit` where 32 kB is too little
  * - `describeBody()`: a fuller schema for the OpenAPI document, where `handle` checks the rest
- * - `handle(context, call)`: gives the JSON answer (as a Buffer if it is written already), or
+ * - `handle(context, call)`: returns the response body (as a string if already serialised), or
  *   nothing for 204. `call` has the parsed parts, `session`, `language` and `address`
  * - `version(context, call)`: an ETag, which spares `handle` when the caller has it
  * - `file`: a media type, where `handle` gives `{ name, content }`

@@ -1,10 +1,10 @@
 import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
 import { addDays } from '@solferd/rules/dates.js';
 import { sum } from '@solferd/rules/money.js';
-import { isFilm, USUAL_PARTY } from '@solferd/rules/search.js';
+import { USUAL_PARTY } from '@solferd/rules/search.js';
 import { uniq } from 'es-toolkit';
 
-import { countOffers, FEW_OFFERS, findPage, PAGE_SIZE } from '../../models/search.js';
+import { countOffers, FEW_OFFERS, findPageJson, PAGE_SIZE } from '../../models/search.js';
 import { countEntriesStarting, findWordsLike } from '../../models/searchWords.js';
 import { todayAtHome } from '../../time.js';
 import { tagOf, typoPatterns, wordsOf } from './words.js';
@@ -48,11 +48,6 @@ function wishOf(context, { from, to, travellers, type, cursor }) {
   return { from: from > tomorrow ? from : tomorrow, to, party: travellers, type, after: cursor };
 }
 
-const cardOf = ({ media_urls, place_photo_url, position: _position, ...card }) => ({
-  ...card,
-  photo_url: media_urls.find((url) => !isFilm(url)) ?? place_photo_url,
-});
-
 /** Asks first how narrow the search is, so that the page is read from its narrowest end. */
 export async function search(context, { query, language }) {
   const { db } = context;
@@ -73,10 +68,5 @@ export async function search(context, { query, language }) {
     (words.few && 'words') ||
     (offers < FEW_OFFERS && 'dates') ||
     (sort === 'price' && !named ? 'prices' : 'order');
-  const rows = await findPage(db, { ...wish, words: words.query }, { start, sort, language });
-  const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
-  return {
-    items: rows.slice(0, PAGE_SIZE).map(cardOf),
-    next_cursor: last ? `${last.position}_${last.id}` : null,
-  };
+  return findPageJson(db, { ...wish, words: words.query }, { start, sort, language });
 }

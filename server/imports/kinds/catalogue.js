@@ -1,4 +1,5 @@
 import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
+import { isFilm } from '@solferd/rules/search.js';
 import { uniq } from 'es-toolkit';
 
 import { lockCatalogue, repriceDepartures, repriceProducts } from '../../controllers/offers.js';
@@ -11,6 +12,11 @@ import * as column from '../columns.js';
 const { bilingual, integer, listOf, money, optional, reference, text } = column;
 
 const product = reference('products', 'product_id');
+
+const addPhotoUrl = (record) => ({
+  ...record,
+  photo_url: record.media_urls.find((url) => !isFilm(url)) ?? null,
+});
 
 async function saveInTurn(db, table, records) {
   await lockCatalogue(db);
@@ -55,7 +61,7 @@ export const catalogueKinds = {
       themes: optional(listOf(column.ref), []),
       on_sale: optional(column.flag, true),
     },
-    save: ({ db }, records) => saveInTurn(db, 'products', records),
+    save: ({ db }, records) => saveInTurn(db, 'products', records.map(addPhotoUrl)),
     async after(tx, productIds) {
       await refreshSearchWords(tx, { productIds });
       await repriceProducts(tx, productIds);
