@@ -31,6 +31,7 @@ end $$;
 
 create table search_entries (
   product_id uuid primary key,
+  type text not null,
   -- Folded words, and after a # the product's type and the ids of its destination and themes.
   words tsvector not null,
   -- Its place in each order, lowest first.
@@ -42,6 +43,9 @@ create index on search_entries using gin (words) with (fastupdate = off);
 create index on search_entries (by_recommended, product_id);
 create index on search_entries (by_rating, product_id);
 create index on search_entries (by_price, product_id);
+create index on search_entries (type, by_recommended, product_id);
+create index on search_entries (type, by_rating, product_id);
+create index on search_entries (type, by_price, product_id);
 
 -- Two of a word's first three letters, in each way. One typo leaves at least one of them whole.
 create function openings(text) returns text[] language sql immutable strict

@@ -17,11 +17,11 @@ const asManyAsAsked = atMost('null::int');
 
 // Read through this, the values are hidden from the planner. It then plans each shape of query
 // once, where planning it for each search would take longer than running it.
-const WISH = raw(`wish as materialized (
+const CRITERIA = raw(`criteria as materialized (
   select $1::date as first_day, $2::date as last_day, $3::int as party, $4::text as type,
     $5::tsquery as words, $6::int as after_position, $7::uuid as after_id)`);
-const wished = (name) => raw(`(select ${name} from wish)`);
-const valuesOf = ({ from, to = 'infinity', party, type, words, after = BEFORE_ALL }) => [
+const getCriterion = (name) => raw(`(select ${name} from criteria)`);
+const toQueryValues = ({ from, to = 'infinity', party, type, words, after = BEFORE_ALL }) => [
   from,
   to,
   party,
@@ -31,28 +31,31 @@ const valuesOf = ({ from, to = 'infinity', party, type, words, after = BEFORE_AL
   after.id,
 ];
 
-const onTheDates = sql`date between ${wished('first_day')} and ${wished('last_day')}`;
+const onTheDates = sql`date between ${getCriterion('first_day')} and ${getCriterion('last_day')}`;
 const afterCursor = (position, id) =>
-  sql`(${position}, ${id}) > (${wished('after_position')}, ${wished('after_id')})`;
+  sql`(${position}, ${id}) > (${getCriterion('after_position')}, ${getCriterion('after_id')})`;
 
 const productsOnTheDates = sql`
   select product_id from offers
-  where largest_party > 0 and largest_party >= ${wished('party')} and ${onTheDates}
-    and (type = ${wished('type')}) is not false`;
+  where largest_party > 0 and largest_party >= ${getCriterion('party')} and ${onTheDates}
+    and (type = ${getCriterion('type')}) is not false`;
 
 const cheapestOffer = sql`
-  select prices[${wished('party')}] as price, date, nights from offers
-  where product_id = e.product_id and ${onTheDates} and largest_party >= ${wished('party')}
+  select prices[${getCriterion('party')}] as price, date, nights from offers
+  where product_id = e.product_id and ${onTheDates} and largest_party >= ${getCriterion('party')}
   order by 1, 2, 3 limit 1`;
 
+// The function form of @@ can't use the GIN index, which keeps the planner on the driving scan.
+const matchesWords = sql`ts_match_vq(words, ${getCriterion('words')})`;
+
 /** The entries that may match, each with its `position`, read from the end that `start` names. */
-function entries({ start, sort, hasWords }) {
+function selectEntries({ start, sort, hasWords, hasType }) {
   const all = sql`select product_id, ${raw(`by_${sort}`)} as position from search_entries`;
-  // The function behind @@ can't use the word index, so the other index is the one that is read.
-  const matching = hasWords ? sql`ts_match_vq(words, ${wished('words')})` : sql`true`;
+  const matching = hasWords ? matchesWords : sql`true`;
+  const typeCondition = hasType ? sql`type = ${getCriterion('type')}` : sql`true`;
   return {
-    order: sql`${all} where ${matching}`,
-    words: sql`${all} where words @@ ${wished('words')} order by 2, 1`,
+    order: sql`${all} where ${typeCondition} and ${matching}`,
+    words: sql`${all} where words @@ ${getCriterion('words')} order by 2, 1`,
     dates: sql`${all} where product_id = any(array(${productsOnTheDates})) and ${matching} order by 2, 1`,
   }[start];
 }
@@ -68,7 +71,7 @@ const inEntryOrder = (select, limit) =>
 // No offer is under its product's list price. So a page of those with the lowest list prices
 // shows how high a list price can be and still belong on the true page.
 function cheapestOfEntries(shape) {
-  const all = bookable(entries(shape), sql`o.price`);
+  const all = bookable(selectEntries(shape), sql`o.price`);
   const ceiling = sql`select max(price) from (${inEntryOrder(all, oneMoreThanAPage)}) likely`;
   const contenders = inEntryOrder(sql`${all} and e.position <= (${ceiling})`, asManyAsAsked);
   return sql`select * from (${contenders}) contenders order by price, product_id limit ${oneMoreThanAPage}`;
@@ -76,9 +79,9 @@ function cheapestOfEntries(shape) {
 
 // This reads up the party's price index. Unlike DISTINCT, a recursive UNION drops a product's
 // dearer offers as they come, and so can stop when the page is full.
-function cheapestOfAll({ party, hasType }) {
+function selectByPriceIndex({ party, hasType }) {
   const price = raw(`prices[${party}]`);
-  const types = hasType ? [wished('type')] : PRODUCT_TYPES.map((type) => raw(`'${type}'`));
+  const types = hasType ? [getCriterion('type')] : PRODUCT_TYPES.map((type) => raw(`'${type}'`));
   const offersOf = (type) => sql`(
     select ${price} as price, product_id from offers
     where type = ${type} and ${price} is not null and ${onTheDates}
@@ -95,8 +98,8 @@ function cheapestOfAll({ party, hasType }) {
 
 function hits(shape) {
   if (shape.sort !== 'price')
-    return inEntryOrder(bookable(entries(shape), sql`e.position`), oneMoreThanAPage);
-  return shape.start === 'prices' ? cheapestOfAll(shape) : cheapestOfEntries(shape);
+    return inEntryOrder(bookable(selectEntries(shape), sql`e.position`), oneMoreThanAPage);
+  return shape.start === 'prices' ? selectByPriceIndex(shape) : cheapestOfEntries(shape);
 }
 
 const selectCard = (lang) => sql`
@@ -117,7 +120,7 @@ const buildPageSql = memoize(
       from (
         select *, row_number() over (order by position, product_id) as number
         from (${hits(shape)}) unnumbered) hit`;
-    return sql`with ${WISH} select ${toJsonText(page)} as json`.text;
+    return sql`with ${CRITERIA} select ${toJsonText(page)} as json`.text;
   },
   { getCacheKey: (shape) => Object.values(shape).join() },
 );
@@ -126,19 +129,22 @@ const buildPageSql = memoize(
  * Returns `{ items, next_cursor }` as JSON text. `start` selects the driving scan: the entries with
  * the `words`, the offers on the `dates`, all offers by `prices`, or all entries in sort `order`.
  */
-export async function findPageJson(db, wish, { start, sort, language }) {
-  const filters =
-    start === 'prices'
-      ? { party: wish.party, hasType: Boolean(wish.type) }
-      : { hasWords: Boolean(wish.words) };
-  const text = buildPageSql({ start, sort, language, ...filters });
-  return (await db.one({ text, values: valuesOf(wish) })).json;
+export async function findPageJson(db, criteria, { start, sort, language }) {
+  const text = buildPageSql({
+    start,
+    sort,
+    language,
+    hasType: Boolean(criteria.type),
+    hasWords: Boolean(criteria.words),
+    party: start === 'prices' ? criteria.party : undefined,
+  });
+  return (await db.one({ text, values: toQueryValues(criteria) })).json;
 }
 
 const countText = sql`
-  with ${WISH}
+  with ${CRITERIA}
   select count(*) from (${productsOnTheDates} order by date limit ${atMost(FEW_OFFERS)}) few`.text;
 
 /** How many offers suit the party, dates and type, counting no further than `FEW_OFFERS`. */
-export const countOffers = async (db, wish) =>
-  (await db.one({ text: countText, values: valuesOf(wish) })).count;
+export const countOffers = async (db, criteria) =>
+  (await db.one({ text: countText, values: toQueryValues(criteria) })).count;

@@ -25,6 +25,7 @@ function wordsFor({ name, hotel_name, place_name, aliases, country, ...product }
 
 const entryOf = ({ id, type, rating, featured, price_from, words }) => ({
   product_id: id,
+  type,
   words: words.join(' '),
   by_recommended: highestFirst(rating + TYPE_BONUS[type] + (featured ? FEATURED_BONUS : 0)),
   by_rating: highestFirst(rating),

@@ -43,7 +43,7 @@ async function lookUp(db, words) {
   return { query: terms.map(({ query }) => query).join(' & '), few: expected < walked };
 }
 
-function wishOf(context, { from, to, travellers, type, cursor }) {
+function parseCriteria(context, { from, to, travellers, type, cursor }) {
   const tomorrow = addDays(todayAtHome(context), 1);
   return { from: from > tomorrow ? from : tomorrow, to, party: travellers, type, after: cursor };
 }
@@ -52,21 +52,21 @@ function wishOf(context, { from, to, travellers, type, cursor }) {
 export async function search(context, { query, language }) {
   const { db } = context;
   const { q, destination, theme, type, sort } = query;
-  const wish = wishOf(context, query);
+  const criteria = parseCriteria(context, query);
 
   const narrowed = query.from || query.to || query.travellers > USUAL_PARTY;
-  const offers = narrowed ? await countOffers(db, wish) : FEW_OFFERS;
+  const offers = narrowed ? await countOffers(db, criteria) : FEW_OFFERS;
   if (offers === 0) return NOTHING;
 
   const typed = uniq(wordsOf(q)).slice(0, MOST_WORDS);
   const tags = [destination, theme, type].filter(Boolean).map(tagOf);
   const named = typed.length > 0 || destination || theme;
-  const words = named ? await lookUp(db, [...typed, ...tags]) : { query: tags[0] };
+  const words = named ? await lookUp(db, [...typed, ...tags]) : {};
   if (!words) return NOTHING;
 
   const start =
     (words.few && 'words') ||
     (offers < FEW_OFFERS && 'dates') ||
     (sort === 'price' && !named ? 'prices' : 'order');
-  return findPageJson(db, { ...wish, words: words.query }, { start, sort, language });
+  return findPageJson(db, { ...criteria, words: words.query }, { start, sort, language });
 }
