@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import sql from 'sql-template-tag';
 
-export const MID_TRIP = { departs_in_min: -3 * 24 * 60 };
+const MID_TRIP = { departs_in_min: -3 * 24 * 60 };
 
 export const written = (text, more) => ({ client_id: randomUUID(), text, ...more });
 

@@ -7,7 +7,7 @@ export const STANDARD_SEAT = 14_900;
 export const LEGROOM_SEAT = 39_900;
 
 /** A birth date that makes someone this old, and half a year more, on a trip in the next months. */
-export const bornYearsAgo = (years) => addDays(new Date(), -Math.round((years + 0.5) * 365.25));
+const bornYearsAgo = (years) => addDays(new Date(), -Math.round((years + 0.5) * 365.25));
 
 export const FAMILY = [
   { name: 'Ingrid Solheim', birth_date: bornYearsAgo(40) },
@@ -80,7 +80,7 @@ export const GOODS = [
   { ref: 'test-gin', name_nb: 'Alta gin', price: 22_900, ...drink('spirits', 1000, 40) },
 ];
 
-export const goodsId = (ref) => idFor('tax_free_products', ref);
+const goodsId = (ref) => idFor('tax_free_products', ref);
 
 /** The purchase of `{ ref: quantity }` from `GOODS`, for delivery on the leg. */
 export function goodsPurchase(leg, quantities, more) {
