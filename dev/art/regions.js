@@ -1,24 +1,24 @@
 const SUNNY = ['noon', 'afternoon', 'golden', 'noon', 'morning', 'afternoon', 'dusk'];
 
 const TROPICAL = {
-    lights: SUNNY,
-    sea: ['#0b86ad', '#16bfc0', '#a2f2d9'],
-    sand: '#fff0cf',
-    rock: '#d1bb90',
-    ground: '#6fbb57',
-    leaf: '#27a05a',
-    blossom: '#ff5c7c',
-    walls: ['#ffd668', '#6fd3c4', '#ff9d94', '#fff6e6', '#9fc9f0'],
-    roof: '#c8743a',
-    accents: ['#f2544f', '#f7a81f', '#e94a8a', '#0e97a0'],
-    landform: 'hill',
-    trees: ['palm', 'palm', 'broadleaf'],
-    palms: true,
-    townRoof: 'hipped',
-    villageRoof: 'wide',
-    landmarks: ['belfry'],
-    highRise: true,
-  };
+  lights: SUNNY,
+  sea: ['#0b86ad', '#16bfc0', '#a2f2d9'],
+  sand: '#fff0cf',
+  rock: '#d1bb90',
+  ground: '#6fbb57',
+  leaf: '#27a05a',
+  blossom: '#ff5c7c',
+  walls: ['#ffd668', '#6fd3c4', '#ff9d94', '#fff6e6', '#9fc9f0'],
+  roof: '#c8743a',
+  accents: ['#f2544f', '#f7a81f', '#e94a8a', '#0e97a0'],
+  landform: 'hill',
+  trees: ['palm', 'palm', 'broadleaf'],
+  palms: true,
+  townRoof: 'hipped',
+  villageRoof: 'wide',
+  landmarks: ['belfry'],
+  highRise: true,
+};
 
 export const REGIONS = {
   mediterranean: {
