@@ -1,6 +1,6 @@
 import { rowNumbers, rowOf } from '@solferd/rules/cabin.js';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useWords } from '../../hooks/useWords';
@@ -30,7 +30,9 @@ export function Cabin({ map: { layout, seats }, sitters, found, pageRef, disable
   const animated = !useReducedMotion();
   const sideways = useRef(null);
   const tops = useRef(new Map());
-  const [room, setRoom] = useState(Infinity);
+  const windowWidth = useWindowDimensions().width;
+  // Starting from the window's width keeps the swipe hint from shifting the seats after layout.
+  const [availableWidth, setAvailableWidth] = useState(windowWidth);
   const rowsDrawn = useDeferredValue(Infinity, FRONT_ROWS);
   const { letters } = layout;
   const byCode = Object.fromEntries(seats.map((seat) => [seat.code, appearance(seat, sitters)]));
@@ -45,12 +47,12 @@ export function Cabin({ map: { layout, seats }, sitters, found, pageRef, disable
 
   function measure({ nativeEvent }) {
     tops.current.set('cabin', nativeEvent.layout.y);
-    setRoom(nativeEvent.layout.width);
+    setAvailableWidth(nativeEvent.layout.width);
   }
 
   return (
     <Column gap="sm" onLayout={measure} style={styles.bleed}>
-      {widthOf(letters) > room && (
+      {widthOf(letters) > availableWidth && (
         <Text variant="small" color="muted" align="center">
           {t('seats.swipe')}
         </Text>

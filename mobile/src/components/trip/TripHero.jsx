@@ -84,7 +84,8 @@ export function TripHero({ status }) {
           {destination.name}
         </Text>
         <Text variant="label" color="mutedOnNavy">
-          {`${destination.country} · ${dateRange(booking.start_date, booking.end_date)}`}
+          {destination.country !== destination.name && `${destination.country} · `}
+          {dateRange(booking.start_date, booking.end_date)}
         </Text>
       </Column>
       <TripStatus status={status} />
