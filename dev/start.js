@@ -12,4 +12,6 @@ const app = runExpo(['start', '--web', '--localhost', '--port', APP_PORT], {
 process.on('exit', () => app.kill());
 app.on('exit', (code) => code && process.exit(code));
 
-console.log(`App: http://localhost:${APP_PORT} (the first load builds it, and takes a minute)`);
+console.log(
+  `App: http://localhost:${APP_PORT} (the first load builds it, which takes a minute or two)`,
+);

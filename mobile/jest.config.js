@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // East of UTC, a date that passes through UTC by mistake comes out a day early.
 process.env.TZ = 'Europe/Oslo';
 
@@ -30,5 +32,7 @@ module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   globalSetup: './test/support/startServer.mjs',
   globalTeardown: './test/support/stopServer.mjs',
+  // The default leaves a core idle. Beyond four workers, duplicated compilation outweighs the gain.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
 };

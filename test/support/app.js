@@ -8,6 +8,9 @@ import { texts } from './texts.js';
 const FROM_CHROMIUM =
   /^(Failed to load resource|WebSocket connection to|Blocked call to navigator\.vibrate)/;
 
+const IGNORE_ROUTE_ERRORS = { behavior: 'ignoreErrors' };
+const STORAGE_TYPES = 'local_storage,indexeddb';
+
 /** The app in a browser context, with the things that a person does to it. */
 export async function attachApp(context, server) {
   await context.addInitScript((url) => (globalThis.SOLFERD_API_URL = url), server.url);
@@ -97,6 +100,22 @@ export async function attachApp(context, server) {
       connected = true;
       await context.unroute(`${server.url}/**`);
       await noticeNetwork();
+    },
+
+    /** Returns the page to a fresh install, with no routes, popups or stored data. */
+    async resetDevice() {
+      const popups = context.pages().filter((otherPage) => otherPage !== page);
+      await Promise.all(popups.map((popup) => popup.close()));
+      // A same-origin document stops the app, and keeps the renderer process and its code cache.
+      await page.goto('/metadata.json');
+      await Promise.all([page, context].map((target) => target.unrouteAll(IGNORE_ROUTE_ERRORS)));
+      await dropSockets();
+      connected = true;
+
+      const devtools = await context.newCDPSession(page);
+      const { origin } = new URL(page.url());
+      await devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: STORAGE_TYPES });
+      await devtools.detach();
     },
 
     /** Everything in the phone's store and secure storage, by key. */

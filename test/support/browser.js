@@ -7,7 +7,18 @@ const executablePath =
   NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
-export const launchOptions = { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+// Each of these starts a renderer process for every browser context, and no test uses it.
+const DISABLED_FEATURES = [
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
+export const launchOptions = {
+  executablePath,
+  args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+};
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

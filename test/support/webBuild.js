@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { runExpo } from '@solferd/dev/expo.js';
@@ -6,21 +7,19 @@ import express from 'express';
 
 import { serve } from './serve.js';
 
-const FOLDER = fileURLToPath(new URL('../output/web', import.meta.url));
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../output/web', import.meta.url));
 
 /** Builds the app for the browser. `REUSE_BUILD=1` keeps the last build. */
 export default async function buildWeb() {
   if (process.env.REUSE_BUILD) return;
-  const [code] = await once(
-    runExpo(['export', '--platform', 'web', '--output-dir', FOLDER]),
-    'exit',
-  );
-  if (code !== 0) throw new Error('The app could not be built for the browser');
+  const options = ['--output-dir', OUTPUT_DIRECTORY, '--max-workers', availableParallelism()];
+  const [exitCode] = await once(runExpo(['export', '--platform', 'web', ...options]), 'exit');
+  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
 }
 
 export const serveWeb = () =>
   serve(
-    express().use(express.static(FOLDER), (_request, response) =>
-      response.sendFile('index.html', { root: FOLDER }),
+    express().use(express.static(OUTPUT_DIRECTORY), (_request, response) =>
+      response.sendFile('index.html', { root: OUTPUT_DIRECTORY }),
     ),
   );
