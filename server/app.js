@@ -5,7 +5,7 @@ import helmet from 'helmet';
 
 import { answerError, answerNotFound } from './middleware/errors.js';
 import { observeRequests } from './middleware/observe.js';
-import { handlersFor } from './middleware/route.js';
+import { createRouteHandlers } from './middleware/route.js';
 import { limitRequests } from './middleware/rateLimit.js';
 import { routes } from './routes/index.js';
 
@@ -37,7 +37,7 @@ export function createApp(context, extraRoutes) {
   app.use(limitRequests(REQUESTS_PER_MINUTE));
   app.use(compression());
 
-  for (const route of routes) app[route.method](route.path, handlersFor(context, route));
+  for (const route of routes) app[route.method](route.path, createRouteHandlers(context, route));
   if (extraRoutes) app.use(extraRoutes(context));
 
   app.use(answerNotFound, answerError(context.log));

@@ -11,7 +11,7 @@ const QUESTION = `Is the pool heated? ${randomUUID()}`;
 const TIP = `Go early. ${randomUUID()}`;
 
 const sessions = {};
-const data = {};
+const fixtures = {};
 
 async function getFirstItem(client, path) {
   return (await client.get(path)).data.items[0];
@@ -20,15 +20,15 @@ async function getFirstItem(client, path) {
 async function seedUpcomingTrip() {
   sessions.upcoming = await createTravellerSession({ outstanding: 1_000_000 });
   const client = createSessionApi(sessions.upcoming);
-  data.trip = (await client.get('/trip')).data;
-  data.excursion = await getFirstItem(client, '/excursions');
+  fixtures.trip = (await client.get('/trip')).data;
+  fixtures.excursion = await getFirstItem(client, '/excursions');
   const { items } = (await client.get('/tax-free/products')).data;
-  data.taxFreeProduct = items.find(({ category }) => category === CATEGORIES[0]);
+  fixtures.taxFreeProduct = items.find(({ category }) => category === CATEGORIES[0]);
   const order = {
     purpose: 'taxfree',
-    leg_id: data.trip.legs[0].id,
-    lines: [{ product_id: data.taxFreeProduct.id, qty: 1 }],
-    amount: data.taxFreeProduct.price,
+    leg_id: fixtures.trip.legs[0].id,
+    lines: [{ product_id: fixtures.taxFreeProduct.id, qty: 1 }],
+    amount: fixtures.taxFreeProduct.price,
     card: JSON.parse(process.env.TEST_CARD),
   };
   await client.post('/payments', order, { headers: { 'Idempotency-Key': randomUUID() } });
@@ -38,15 +38,15 @@ async function seedCurrentTrip() {
   sessions.travelling = await createTravellerSession({ departs_in_min: -3000 });
   const client = createSessionApi(sessions.travelling);
   const message = { client_id: randomUUID(), text: QUESTION };
-  data.thread = (await client.post('/thread/messages', message)).data.thread;
+  fixtures.thread = (await client.post('/thread/messages', message)).data.thread;
   await client.post('/tips', { category: 'beach', text: TIP, author_label: 'Ingrid' });
 }
 
 beforeAll(async () => {
   await Promise.all([seedUpcomingTrip(), seedCurrentTrip()]);
   sessions.guide = getGuideSession();
-  data.product = await getFirstItem(api, '/search');
-  data.tip = await getFirstItem(api, `/destinations/${data.trip.destination.id}/tips`);
+  fixtures.product = await getFirstItem(api, '/search');
+  fixtures.tip = await getFirstItem(api, `/destinations/${fixtures.trip.destination.id}/tips`);
 });
 
 async function pressButton(name) {
@@ -57,12 +57,12 @@ async function pressButton(name) {
 // By route file: the `session` and `path` to start with, any further `navigate` steps, and a
 // `text` that the screen must show.
 const SCREENS = {
-  '+not-found': () => ({ path: '/no-such-screen', text: data.product.name }),
+  '+not-found': () => ({ path: '/no-such-screen', text: fixtures.product.name }),
   'sign-in': () => ({ path: '/sign-in', text: 'Booking number' }),
   'staff-sign-in': () => ({ path: '/staff-sign-in', text: 'Staff e-mail' }),
-  'product/[id]': () => ({ path: `/product/${data.product.id}`, text: data.product.name }),
-  'book/[id]': () => ({ path: `/book/${data.product.id}`, text: 'When do you want to go?' }),
-  'tips/[id]': () => ({ path: `/tips/${data.trip.destination.id}`, text: data.tip.text }),
+  'product/[id]': () => ({ path: `/product/${fixtures.product.id}`, text: fixtures.product.name }),
+  'book/[id]': () => ({ path: `/book/${fixtures.product.id}`, text: 'When do you want to go?' }),
+  'tips/[id]': () => ({ path: `/tips/${fixtures.trip.destination.id}`, text: fixtures.tip.text }),
   payment: () => ({
     session: sessions.upcoming,
     path: '/payments',
@@ -70,32 +70,32 @@ const SCREENS = {
     text: 'Card number',
   }),
   '(tabs)/index': () => ({ session: sessions.travelling, path: '/', text: 'Enjoy your holiday' }),
-  '(tabs)/explore': () => ({ path: '/explore', text: data.product.name }),
+  '(tabs)/explore': () => ({ path: '/explore', text: fixtures.product.name }),
   '(tabs)/trip': () => describeTripScreen('/trip', 'Departure in'),
-  '(tabs)/profile': () => describeTripScreen('/profile', data.trip.booking.booking_number),
+  '(tabs)/profile': () => describeTripScreen('/profile', fixtures.trip.booking.booking_number),
   '(tabs)/(traveller)/ask': () => ({ session: sessions.travelling, path: '/ask', text: QUESTION }),
   '(tabs)/(staff)/inbox': () => describeStaffScreen('/inbox', QUESTION),
   '(tabs)/(staff)/review': () => describeStaffScreen('/review', TIP),
   '(staff)/notice': () => describeStaffScreen('/notice', /Send to [1-9]/),
-  '(staff)/thread/[id]': () => describeStaffScreen(`/thread/${data.thread.id}`, QUESTION),
+  '(staff)/thread/[id]': () => describeStaffScreen(`/thread/${fixtures.thread.id}`, QUESTION),
   '(traveller)/flights': () => describeTripScreen('/flights', 'SF 613'),
   '(traveller)/weather': () => describeTripScreen('/weather', /Forecast from \d/),
-  '(traveller)/hotel': () => describeTripScreen('/hotel', data.trip.hotel.description),
+  '(traveller)/hotel': () => describeTripScreen('/hotel', fixtures.trip.hotel.description),
   '(traveller)/lists': () => describeTripScreen('/lists', 'Check the travel insurance'),
   '(traveller)/guide': () => describeTripScreen('/guide', /Download \(\d/),
   '(traveller)/plan': () => describeTripScreen('/plan', 'Tax-free closes'),
   '(traveller)/payments': () => describeTripScreen('/payments', /10\s000\skr/),
   '(traveller)/seats': () => describeTripScreen('/seats', 'Extra legroom'),
-  '(traveller)/excursions/index': () => describeTripScreen('/excursions', data.excursion.name),
+  '(traveller)/excursions/index': () => describeTripScreen('/excursions', fixtures.excursion.name),
   '(traveller)/excursions/[id]': () =>
-    describeTripScreen(`/excursions/${data.excursion.id}`, data.excursion.description),
-  '(traveller)/tax-free/index': () => describeTripScreen('/tax-free', data.taxFreeProduct.name),
+    describeTripScreen(`/excursions/${fixtures.excursion.id}`, fixtures.excursion.description),
+  '(traveller)/tax-free/index': () => describeTripScreen('/tax-free', fixtures.taxFreeProduct.name),
   '(traveller)/tax-free/orders': () =>
-    describeTripScreen('/tax-free/orders', data.taxFreeProduct.name),
+    describeTripScreen('/tax-free/orders', fixtures.taxFreeProduct.name),
   '(traveller)/tax-free/cart': () => ({
-    ...describeTripScreen('/tax-free', data.taxFreeProduct.name),
+    ...describeTripScreen('/tax-free', fixtures.taxFreeProduct.name),
     async navigate() {
-      await pressButton(new RegExp(data.taxFreeProduct.name));
+      await pressButton(new RegExp(fixtures.taxFreeProduct.name));
       await openPath('/tax-free/cart');
     },
   }),

@@ -1,7 +1,7 @@
-// `changes` are those of `outsideBookings.js`.
+// Each of `changes` is `{ booking, stored }`, as defined in `outsideBookings.js`.
 import { keyBy, partition, pick } from 'es-toolkit';
 
-import { findFollowedBookingIds } from '../models/audience.js';
+import { findNotifiableBookingIds } from '../models/audience.js';
 import { findFlights } from '../models/flights.js';
 import { idFor } from '../models/ids.js';
 import { deleteRows } from '../models/imports.js';
@@ -28,8 +28,8 @@ function getChangedLegs({ booking, stored }) {
 
 export async function saveFlightLegs(tx, changes) {
   const legs = changes.flatMap(getChangedLegs);
-  const [keptLegs, removedLegs] = partition(legs, (leg) => leg.flight_id);
-  const rows = keptLegs.map((leg) => pick(leg, ['id', 'booking_id', 'direction', 'flight_id']));
+  const [assignedLegs, removedLegs] = partition(legs, (leg) => leg.flight_id);
+  const rows = assignedLegs.map((leg) => pick(leg, ['id', 'booking_id', 'direction', 'flight_id']));
 
   await cancelExtrasOnLegs(tx, getIds(legs.filter((leg) => leg.previous_flight_id)));
   await deleteRows(tx.db, 'flight_legs', getIds(removedLegs));
@@ -41,10 +41,10 @@ export async function sendRebookingAlerts(tx, changes) {
   const getFlightId = (leg) => leg.flight_id ?? leg.previous_flight_id;
   const flightsById = keyBy(await findFlights(tx.db, legs.map(getFlightId)), ({ id }) => id);
   const bookingIds = legs.map((leg) => leg.booking_id);
-  const followedIds = new Set(await findFollowedBookingIds(tx.db, bookingIds, tx.clock.now()));
+  const notifiableIds = new Set(await findNotifiableBookingIds(tx.db, bookingIds, tx.clock.now()));
 
   const alerts = legs
-    .filter((leg) => followedIds.has(leg.booking_id))
+    .filter((leg) => notifiableIds.has(leg.booking_id))
     .map((leg) => {
       const changeType = leg.flight_id ? 'rebooked' : 'removed';
       return createFlightAlert(leg.booking_id, changeType, flightsById[getFlightId(leg)]);

@@ -11,7 +11,7 @@ import { recordSale } from '../models/sales.js';
 import { createGuideResyncEvent } from './chatEvents.js';
 import { endSessionsOf } from './sessions.js';
 
-const erase = (context, { booking_id, user_id }) =>
+const eraseUserData = (context, { booking_id, user_id }) =>
   transact(context, async (tx) => {
     const { db, clock } = tx;
     await touchBookings(db, [booking_id]);
@@ -25,7 +25,7 @@ const erase = (context, { booking_id, user_id }) =>
 export const deleteMyData = (context, { session }) =>
   transact(context, async (tx) => {
     const at = tx.clock.now();
-    await erase(tx, session);
+    await eraseUserData(tx, session);
     if (await markErasureAsked(tx.db, session.user_id, at)) {
       await recordSale(tx.db, { kind: 'erasure', bookingId: session.booking_id, data: {}, at });
     }
@@ -34,5 +34,5 @@ export const deleteMyData = (context, { session }) =>
 /** It also takes what was written after a new sign-in, since nobody can sign in to ask again. */
 export async function eraseDueContacts(context) {
   for (const due of await findDueErasures(context.db, context.clock.now()))
-    await erase(context, due);
+    await eraseUserData(context, due);
 }

@@ -17,34 +17,34 @@ export async function saveGuides(tx, importedRecords, reject) {
     ...record,
     active: record.active ?? storedById[record.id]?.active ?? true,
   }));
-  const incoming = keyBy(records, ({ id }) => id);
-  const staff = storedGuides.filter(({ active }) => active);
-  const leaving = staff
-    .filter((before) => incoming[before.id] && !keepsAccess(before, incoming[before.id]))
+  const recordsById = keyBy(records, ({ id }) => id);
+  const activeGuides = storedGuides.filter(({ active }) => active);
+  const revokedIds = activeGuides
+    .filter((before) => recordsById[before.id] && !keepsAccess(before, recordsById[before.id]))
     .map(({ id }) => id);
-  const owners = new Map(
-    staff.filter(({ id }) => !leaving.includes(id)).map(({ email, id }) => [email, id]),
+  const guideIdsByEmail = new Map(
+    activeGuides.filter(({ id }) => !revokedIds.includes(id)).map(({ email, id }) => [email, id]),
   );
 
-  const guides = records.filter((guide) => {
+  const acceptedGuides = records.filter((guide) => {
     if (!guide.active) return true;
-    if (!owners.has(guide.email)) owners.set(guide.email, guide.id);
-    const isOwn = owners.get(guide.email) === guide.id;
-    if (!isOwn) reject(guide, 'email', `another active guide has the address ${guide.email}`);
-    return isOwn;
+    if (!guideIdsByEmail.has(guide.email)) guideIdsByEmail.set(guide.email, guide.id);
+    const ownsEmail = guideIdsByEmail.get(guide.email) === guide.id;
+    if (!ownsEmail) reject(guide, 'email', `another active guide has the address ${guide.email}`);
+    return ownsEmail;
   });
 
-  // Their addresses come free first, so that others in the same import can take them over.
-  await suspendStaff(tx.db, leaving);
-  await endSessionsOf(tx, leaving);
-  const saved = await upsertRows(
+  // Suspending first releases their e-mail addresses for other rows of the same import.
+  await suspendStaff(tx.db, revokedIds);
+  await endSessionsOf(tx, revokedIds);
+  const savedIds = await upsertRows(
     tx.db,
     'users',
-    guides.map(({ ref: _ref, email, ...guide }) => ({
+    acceptedGuides.map(({ ref: _ref, email, ...guide }) => ({
       ...guide,
       role: 'guide',
       contact_email: email,
     })),
   );
-  return [...new Set([...leaving, ...saved])];
+  return [...new Set([...revokedIds, ...savedIds])];
 }

@@ -12,8 +12,8 @@ export const BATCH_SIZE = 2000;
 
 class DryRunOver extends Error {}
 
-/** Answers how many changed. What the database refuses is halved until the row at fault is found. */
-async function store(tx, kind, entries, problems) {
+/** Returns the changed row count. After a data error it bisects `entries` to find the failing rows. */
+async function storeBatch(tx, kind, entries, problems) {
   if (entries.length === 0) return 0;
   const { table, save = ({ db }, records) => upsertRows(db, table, records), after } = kind;
   const records = entries.map(({ record }) => record);
@@ -34,7 +34,9 @@ async function store(tx, kind, entries, problems) {
       return 0;
     }
     const [first, second] = chunk(entries, Math.ceil(entries.length / 2));
-    return (await store(tx, kind, first, problems)) + (await store(tx, kind, second, problems));
+    return (
+      (await storeBatch(tx, kind, first, problems)) + (await storeBatch(tx, kind, second, problems))
+    );
   }
 }
 
@@ -53,7 +55,7 @@ async function storeAll(tx, kind, batches, onProgress) {
   }
 
   for await (const batch of batches) {
-    count.changed += await store(tx, kind, await readRecords(batch), problems);
+    count.changed += await storeBatch(tx, kind, await readRecords(batch), problems);
     count.rows += batch.length;
     onProgress?.(count.rows);
     // A plan that was made for a small table would read all of it for every row.

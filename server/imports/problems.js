@@ -68,9 +68,9 @@ function describeValue(value) {
   return typeof value === 'object' ? 'an object' : quoted(value);
 }
 
-/** A schema's issue with a value, in plain words. */
-export function causeOf(issue, column, given) {
-  const value = issue.path.length > 0 ? given[issue.path[0]] : given;
+/** Returns the operator-facing message for a zod `issue` with the cell value `input`. */
+export function describeIssue(issue, column, input) {
+  const value = issue.path.length > 0 ? input[issue.path[0]] : input;
   if (isBlank(value)) return 'a value is missing';
   if (issue.code === 'too_big' || issue.code === 'too_small') {
     const limit = issue.maximum ?? issue.minimum;

@@ -5,7 +5,7 @@ import moment from 'moment-timezone';
 import { idFor } from '../models/ids.js';
 import { findReferenced } from '../models/imports.js';
 import { keyColumnsOf, storedNameOf } from './columns.js';
-import { causeOf, quoted, Unreadable } from './problems.js';
+import { describeIssue, quoted, Unreadable } from './problems.js';
 
 const HAS_OFFSET = /T.*[Z+-]/;
 
@@ -37,7 +37,7 @@ export function createRecordReader(db, kind, problems) {
     }
     for (const [name, column] of columns) {
       const { data, error } = column.schema.safeParse(values[name]);
-      if (error) problems.add(row, name, causeOf(error.issues[0], column, values[name]));
+      if (error) problems.add(row, name, describeIssue(error.issues[0], column, values[name]));
       parsed[name] = data;
     }
     return { row, parsed, related: {} };

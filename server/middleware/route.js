@@ -11,13 +11,13 @@ function sendJson(response, json) {
 }
 
 /** Turns one entry of the route table (see `routes/index.js`) into Express handlers. */
-export function handlersFor(context, route) {
+export function createRouteHandlers(context, route) {
   async function checkAccess(request, response, next) {
     response.locals.session = await admit(context, route.access, request.headers.authorization);
     next();
   }
 
-  async function answer(request, response) {
+  async function handleRequest(request, response) {
     const call = {
       session: response.locals.session,
       language: languageFor(request.headers['accept-language']),
@@ -41,10 +41,10 @@ export function handlersFor(context, route) {
     return sendJson(response, typeof result === 'string' ? result : JSON.stringify(result));
   }
 
-  // Access comes first, so that a stranger's body is never read.
+  // Access is checked first, so that an unauthorised request's body is never parsed.
   return [
     route.access !== 'public' && checkAccess,
     route.body && express.json({ limit: route.bodyLimit ?? '32kb' }),
-    answer,
+    handleRequest,
   ].filter(Boolean);
 }

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 export const followsTrip = (now) => sql`
   not b.cancelled and b.ends_at > ${now} and exists (select from sessions where user_id = b.user_id)`;
 
-export async function findFollowedBookingIds(db, bookingIds, now) {
+export async function findNotifiableBookingIds(db, bookingIds, now) {
   const bookings = await db.all(
     sql`select id from bookings b where id = any(${bookingIds}) and ${followsTrip(now)}`,
   );

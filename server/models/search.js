@@ -31,46 +31,46 @@ const toQueryValues = ({ from, to = 'infinity', party, type, words, after = BEFO
   after.id,
 ];
 
-const onTheDates = sql`date between ${getCriterion('first_day')} and ${getCriterion('last_day')}`;
-const afterCursor = (position, id) =>
+const isInDateRange = sql`date between ${getCriterion('first_day')} and ${getCriterion('last_day')}`;
+const isAfterCursor = (position, id) =>
   sql`(${position}, ${id}) > (${getCriterion('after_position')}, ${getCriterion('after_id')})`;
 
-const productsOnTheDates = sql`
+const productsInDateRange = sql`
   select product_id from offers
-  where largest_party > 0 and largest_party >= ${getCriterion('party')} and ${onTheDates}
+  where largest_party > 0 and largest_party >= ${getCriterion('party')} and ${isInDateRange}
     and (type = ${getCriterion('type')}) is not false`;
 
 const cheapestOffer = sql`
   select prices[${getCriterion('party')}] as price, date, nights from offers
-  where product_id = e.product_id and ${onTheDates} and largest_party >= ${getCriterion('party')}
+  where product_id = e.product_id and ${isInDateRange} and largest_party >= ${getCriterion('party')}
   order by 1, 2, 3 limit 1`;
 
 // The function form of @@ can't use the GIN index, which keeps the planner on the driving scan.
 const matchesWords = sql`ts_match_vq(words, ${getCriterion('words')})`;
 
-/** The entries that may match, each with its `position`, read from the end that `start` names. */
-function selectEntries({ start, sort, hasWords, hasType }) {
+/** Selects the candidate entries and their `position`, using `drivingScan`. */
+function selectEntries({ drivingScan, sort, hasWords, hasType }) {
   const all = sql`select product_id, ${raw(`by_${sort}`)} as position from search_entries`;
-  const matching = hasWords ? matchesWords : sql`true`;
+  const wordCondition = hasWords ? matchesWords : sql`true`;
   const typeCondition = hasType ? sql`type = ${getCriterion('type')}` : sql`true`;
   return {
-    order: sql`${all} where ${typeCondition} and ${matching}`,
+    order: sql`${all} where ${typeCondition} and ${wordCondition}`,
     words: sql`${all} where words @@ ${getCriterion('words')} order by 2, 1`,
-    dates: sql`${all} where product_id = any(array(${productsOnTheDates})) and ${matching} order by 2, 1`,
-  }[start];
+    dates: sql`${all} where product_id = any(array(${productsInDateRange})) and ${wordCondition} order by 2, 1`,
+  }[drivingScan];
 }
 
 const bookable = (products, position) => sql`
   select e.product_id, ${position} as position, o.price, o.date, o.nights
   from (${products}) e, lateral (${cheapestOffer}) o
-  where ${afterCursor(position, sql`e.product_id`)}`;
+  where ${isAfterCursor(position, sql`e.product_id`)}`;
 
 const inEntryOrder = (select, limit) =>
   sql`${select} order by e.position, e.product_id limit ${limit}`;
 
 // No offer is under its product's list price. So a page of those with the lowest list prices
 // shows how high a list price can be and still belong on the true page.
-function cheapestOfEntries(shape) {
+function selectCheapestEntries(shape) {
   const all = bookable(selectEntries(shape), sql`o.price`);
   const ceiling = sql`select max(price) from (${inEntryOrder(all, oneMoreThanAPage)}) likely`;
   const contenders = inEntryOrder(sql`${all} and e.position <= (${ceiling})`, asManyAsAsked);
@@ -84,8 +84,8 @@ function selectByPriceIndex({ party, hasType }) {
   const types = hasType ? [getCriterion('type')] : PRODUCT_TYPES.map((type) => raw(`'${type}'`));
   const offersOf = (type) => sql`(
     select ${price} as price, product_id from offers
-    where type = ${type} and ${price} is not null and ${onTheDates}
-      and ${afterCursor(price, sql`product_id`)}
+    where type = ${type} and ${price} is not null and ${isInDateRange}
+      and ${isAfterCursor(price, sql`product_id`)}
     order by 1, 2 limit ${asManyAsAsked})`;
   const products = sql`
     with recursive met as (
@@ -96,10 +96,10 @@ function selectByPriceIndex({ party, hasType }) {
   return sql`${bookable(products, sql`o.price`)} limit ${oneMoreThanAPage}`;
 }
 
-function hits(shape) {
+function selectHits(shape) {
   if (shape.sort !== 'price')
     return inEntryOrder(bookable(selectEntries(shape), sql`e.position`), oneMoreThanAPage);
-  return shape.start === 'prices' ? selectByPriceIndex(shape) : cheapestOfEntries(shape);
+  return shape.drivingScan === 'prices' ? selectByPriceIndex(shape) : selectCheapestEntries(shape);
 }
 
 const selectCard = (lang) => sql`
@@ -119,31 +119,31 @@ const buildPageSql = memoize(
         end as next_cursor
       from (
         select *, row_number() over (order by position, product_id) as number
-        from (${hits(shape)}) unnumbered) hit`;
+        from (${selectHits(shape)}) unnumbered) hit`;
     return sql`with ${CRITERIA} select ${toJsonText(page)} as json`.text;
   },
   { getCacheKey: (shape) => Object.values(shape).join() },
 );
 
 /**
- * Returns `{ items, next_cursor }` as JSON text. `start` selects the driving scan: the entries with
+ * Returns `{ items, next_cursor }` as JSON text. `drivingScan` is one of: the entries with
  * the `words`, the offers on the `dates`, all offers by `prices`, or all entries in sort `order`.
  */
-export async function findPageJson(db, criteria, { start, sort, language }) {
+export async function findPageJson(db, criteria, { drivingScan, sort, language }) {
   const text = buildPageSql({
-    start,
+    drivingScan,
     sort,
     language,
     hasType: Boolean(criteria.type),
     hasWords: Boolean(criteria.words),
-    party: start === 'prices' ? criteria.party : undefined,
+    party: drivingScan === 'prices' ? criteria.party : undefined,
   });
   return (await db.one({ text, values: toQueryValues(criteria) })).json;
 }
 
 const countText = sql`
   with ${CRITERIA}
-  select count(*) from (${productsOnTheDates} order by date limit ${atMost(FEW_OFFERS)}) few`.text;
+  select count(*) from (${productsInDateRange} order by date limit ${atMost(FEW_OFFERS)}) few`.text;
 
 /** How many offers suit the party, dates and type, counting no further than `FEW_OFFERS`. */
 export const countOffers = async (db, criteria) =>

@@ -20,12 +20,12 @@ export function createFormatters(t, language) {
     money: (amount) => formatMoney(amount, language),
     decimal: (number) => String(number).replace('.', language === 'nb' ? ',' : '.'),
     degrees: (celsius) => `${Math.round(celsius)}°`.replace('-', '−'),
-    /** Short facts on one line, leaving out the empty ones. A line breaks between them, not within. */
+    /** Joins the non-empty `parts` with dots. A part up to MAX_NO_WRAP_LENGTH never wraps. */
     facts: (...parts) => parts.filter(Boolean).map(preventWrap).join('\u00a0· '),
     date,
     dateRange: (from, to) => `${date(from, 'short')} – ${date(to, 'short')} ${to.slice(0, 4)}`,
 
-    /** An instant on a zone's clocks, or with no zone, on the phone's own. */
+    /** These three format `instant` in `zone`, which defaults to the device's time zone. */
     time: (instant, zone = getDeviceZone(instant)) => localTime(zone, instant),
     day: (instant, zone = getDeviceZone(instant)) => date(localDate(zone, instant)),
     dateTime: (instant, zone = getDeviceZone(instant)) =>
@@ -35,14 +35,14 @@ export function createFormatters(t, language) {
       }),
 
     /** "5 h 45 min", "4 h" or "20 min". */
-    duration(total) {
-      return Object.entries(splitMinutes(total))
-        .filter(([unit, count]) => count > 0 || (total === 0 && unit === 'minutes'))
+    duration(totalMinutes) {
+      return Object.entries(splitMinutes(totalMinutes))
+        .filter(([unit, count]) => count > 0 || (totalMinutes === 0 && unit === 'minutes'))
         .map(([unit, count]) => `${count}\u00a0${t(`units.${unit}`)}`)
         .join(' ');
     },
 
-    /** What to tell the user about a problem from the API. Its details can be used in the text. */
+    /** The user-facing message for `problem.code`, interpolated with the fields of `problem`. */
     explain: (problem) => t([`errors.${problem.code}`, 'errors.unknown'], { replace: problem }),
   };
 }

@@ -91,15 +91,15 @@ export async function signIn({ store, realtime }, session) {
  */
 export async function renderApp({ session, path, ...parts } = {}) {
   await AsyncStorage.clear();
-  const phone = { secrets: createMemorySecrets(), ...parts };
-  const app = startApp(phone);
+  const appOptions = { secrets: createMemorySecrets(), ...parts };
+  const app = startApp(appOptions);
   await screen.findByRole('tab', { name: 'Explore', selected: true });
   if (session) await signIn(app, session);
   if (path) await openPath(path);
 
   function restart(options) {
     runningApp?.stop();
-    return startApp({ ...phone, ...options });
+    return startApp({ ...appOptions, ...options });
   }
   return { ...app, restart, stop: () => runningApp?.stop() };
 }

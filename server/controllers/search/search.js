@@ -9,8 +9,8 @@ import { countEntriesStarting, findWordsLike } from '../../models/searchWords.js
 import { todayAtHome } from '../../time.js';
 import { tagOf, typoPatterns, wordsOf } from './words.js';
 
-const NOTHING = { items: [], next_cursor: null };
-const MOST_WORDS = 8;
+const EMPTY_PAGE = { items: [], next_cursor: null };
+const MAX_QUERY_WORDS = 8;
 const TYPE_TAGS = PRODUCT_TYPES.map(tagOf);
 // With fewer letters than these, too much is one typo away.
 const LETTERS_TO_MEND = { word: 3, beginning: 5 };
@@ -48,25 +48,25 @@ function parseCriteria(context, { from, to, travellers, type, cursor }) {
   return { from: from > tomorrow ? from : tomorrow, to, party: travellers, type, after: cursor };
 }
 
-/** Asks first how narrow the search is, so that the page is read from its narrowest end. */
+/** Estimates each filter's selectivity first, so that the most selective one drives the scan. */
 export async function search(context, { query, language }) {
   const { db } = context;
   const { q, destination, theme, type, sort } = query;
   const criteria = parseCriteria(context, query);
 
-  const narrowed = query.from || query.to || query.travellers > USUAL_PARTY;
-  const offers = narrowed ? await countOffers(db, criteria) : FEW_OFFERS;
-  if (offers === 0) return NOTHING;
+  const hasOfferFilter = query.from || query.to || query.travellers > USUAL_PARTY;
+  const offerCount = hasOfferFilter ? await countOffers(db, criteria) : FEW_OFFERS;
+  if (offerCount === 0) return EMPTY_PAGE;
 
-  const typed = uniq(wordsOf(q)).slice(0, MOST_WORDS);
+  const queryWords = uniq(wordsOf(q)).slice(0, MAX_QUERY_WORDS);
   const tags = [destination, theme, type].filter(Boolean).map(tagOf);
-  const named = typed.length > 0 || destination || theme;
-  const words = named ? await lookUp(db, [...typed, ...tags]) : {};
-  if (!words) return NOTHING;
+  const hasWordFilter = queryWords.length > 0 || destination || theme;
+  const wordMatch = hasWordFilter ? await lookUp(db, [...queryWords, ...tags]) : {};
+  if (!wordMatch) return EMPTY_PAGE;
 
-  const start =
-    (words.few && 'words') ||
-    (offers < FEW_OFFERS && 'dates') ||
-    (sort === 'price' && !named ? 'prices' : 'order');
-  return findPageJson(db, { ...criteria, words: words.query }, { start, sort, language });
+  const drivingScan =
+    (wordMatch.few && 'words') ||
+    (offerCount < FEW_OFFERS && 'dates') ||
+    (sort === 'price' && !hasWordFilter ? 'prices' : 'order');
+  return findPageJson(db, { ...criteria, words: wordMatch.query }, { drivingScan, sort, language });
 }

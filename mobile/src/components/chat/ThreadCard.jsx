@@ -8,13 +8,13 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { LinkRow } from '../LinkRow';
 import { Text } from '../Text';
-import { useWait } from './useWait';
+import { useReplyClock } from './useReplyClock';
 import { WaitMarks } from './WaitMarks';
 
 export function ThreadCard({ thread }) {
   const { dateRange, dateTime } = useWords();
   const { booking, latest } = thread;
-  const wait = useWait(thread, booking);
+  const wait = useReplyClock(thread, booking);
   const dates = !wait && dateRange(booking.start_date, booking.end_date);
 
   return (

@@ -1,7 +1,7 @@
 import { useWords } from '../../hooks/useWords';
 import { Row } from '../Layout';
 import { Pill } from '../Pill';
-import { useWait } from './useWait';
+import { useReplyClock } from './useReplyClock';
 
 const STATUS_LOOKS = {
   open: { icon: 'chat-question-outline', tone: 'navy' },
@@ -12,7 +12,7 @@ const STATUS_LOOKS = {
 /** For the guides: how long a thread has waited, or with no clock running, its status. */
 export function WaitMarks({ thread, booking }) {
   const { t, duration } = useWords();
-  const wait = useWait(thread, booking);
+  const wait = useReplyClock(thread, booking);
   return (
     <Row gap="xs" wrap>
       {wait ? (

@@ -27,7 +27,7 @@ function Airport({ iata, city, time, scheduledTime, dayOffset, align }) {
       {time !== scheduledTime && (
         <Text variant="small" color="mutedOnNavy" align={align}>
           {`${t('flights.was')} `}
-          <Text variant="small" color="mutedOnNavy" style={styles.struck}>
+          <Text variant="small" color="mutedOnNavy" style={styles.strikethrough}>
             {scheduledTime}
           </Text>
         </Text>
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   // On Android a nested text's smaller line height would clip the whole line.
   dayMark: { lineHeight: typography.title.lineHeight },
   plane: { marginTop: spacing.sm, transform: [{ rotate: '45deg' }] },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

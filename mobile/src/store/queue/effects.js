@@ -16,8 +16,9 @@ const RETRY_DELAY_MS = 5000;
 
 /** Sends one account's entries in order. Returns false if one must be retried later. */
 async function drainQueue(account, { dispatch, getState, extra }) {
-  const next = () => selectPocket(getState(), account)?.queue.find((entry) => !entry.refusal);
-  for (let entry = next(); entry && selectOnline(getState()); entry = next()) {
+  const getNextEntry = () =>
+    selectPocket(getState(), account)?.queue.find((entry) => !entry.refusal);
+  for (let entry = getNextEntry(); entry && selectOnline(getState()); entry = getNextEntry()) {
     const { client_id, kind } = entry;
     try {
       await extra.persistence.flush();

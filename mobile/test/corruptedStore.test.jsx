@@ -33,7 +33,7 @@ const waitForMessage = (store) =>
   waitFor(() => expect(selectMessages(selectPocket(store.getState()), OWN_THREAD)).toHaveLength(1));
 
 /** Signs in to a booking with one message, stops the app, and returns its stored key-value `pairs`. */
-async function fillStorage() {
+async function seedStorage() {
   const session = await createTravellerSession();
   const message = { client_id: randomUUID(), text: 'Is there a bakery?' };
   await createSessionApi(session).post('/thread/messages', message);
@@ -54,7 +54,7 @@ test('a corrupted entry is read as missing or intact, never as other data', () =
 });
 
 test('My Trip and the messages recover, whichever entries other than the accounts are corrupted', async () => {
-  const { app, pairs } = await fillStorage();
+  const { app, pairs } = await seedStorage();
   const candidates = pairs.filter(([key]) => key !== ACCOUNTS_KEY);
   const corruptedKeys = new Set();
 
@@ -85,7 +85,7 @@ test('My Trip and the messages recover, whichever entries other than the account
 });
 
 test("a corrupted accounts entry gives a fresh install, without the booking's data", async () => {
-  const { app } = await fillStorage();
+  const { app } = await seedStorage();
   const bookingId = app.store.getState().accounts.activeId;
   await AsyncStorage.setItem(ACCOUNTS_KEY, '{"version":1,"da');
 

@@ -5,9 +5,11 @@ import { replyClock } from '@solferd/rules/replyClock.js';
 import { useClock } from '../../hooks/useNow';
 
 /** The thread's `replyClock` plus its elapsed `minutes`, or null. Updates once a minute. */
-export function useWait(thread, booking) {
+export function useReplyClock(thread, booking) {
   const getClock = (instant) => replyClock(thread, booking, instant);
-  const now = useClock((last) => last + msUntilNextMinute(getClock(last)?.since ?? 0, last));
+  const now = useClock(
+    (lastTick) => lastTick + msUntilNextMinute(getClock(lastTick)?.since ?? 0, lastTick),
+  );
   const clock = getClock(now);
   return clock && { ...clock, minutes: Math.max(0, Math.floor((now - clock.since) / MINUTE)) };
 }
