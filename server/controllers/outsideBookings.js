@@ -24,7 +24,7 @@ import { cancelBookings } from './cancellations.js';
 import { cancelUnavailableOutings } from './extras.js';
 import { FLIGHT_COLUMNS, saveFlightLegs, sendRebookingAlerts } from './flightLegs.js';
 import { endSessionsOf } from './sessions.js';
-import { reconcileStock } from './stock.js';
+import { reconcileBookingStock } from './stock.js';
 
 /** Returns `[column, cause]` if the record must be rejected. */
 function validateRecord(record, stored) {
@@ -96,6 +96,9 @@ export async function saveBookings(tx, records, reject) {
   const updates = changes.filter(({ stored }) => stored);
   const updatedIds = getBookingIds(updates);
   const cancellations = updates.filter((update) => hasChangedField(update, ['cancelled']));
+  const moves = updates.filter((update) =>
+    hasChangedField(update, ['start_date', 'destination_id']),
+  );
 
   await lockBookings(db, updatedIds);
   await upsertHolders(db, changes.map(toUserRow));
@@ -105,7 +108,7 @@ export async function saveBookings(tx, records, reject) {
   await retimeBookings(db, getBookingIds(changes));
 
   await revokeOutdatedAccess(tx, updates);
-  await reconcileStock(tx, { bookingIds: updatedIds });
+  await reconcileBookingStock(tx, getBookingIds(moves));
   await cancelUnavailableOutings(tx, updatedIds);
   await sendRebookingAlerts(tx, updates);
   await touchBookings(db, updatedIds);

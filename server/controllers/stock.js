@@ -41,12 +41,16 @@ async function setStockHeld(tx, bookingId, isHeld) {
 
 export const returnStock = (tx, bookingId) => setStockHeld(tx, bookingId, false);
 
-/**
- * Makes app bookings hold stock exactly while their date and destination match their departure's.
- * `filter` is `{ bookingIds }` or `{ departureIds }`.
- */
-export async function reconcileStock(tx, filter) {
-  for (const { booking_id, holds_stock } of await findStockMismatches(tx.db, filter)) {
+/** A moved app booking holds stock only if its date and destination match its departure's. */
+export async function reconcileBookingStock(tx, bookingIds) {
+  for (const { booking_id, holds_stock } of await findStockMismatches(tx.db, { bookingIds })) {
     await setStockHeld(tx, booking_id, !holds_stock);
+  }
+}
+
+/** Never releases stock, since a moved departure's bookings may be moved by a later import. */
+export async function restoreDepartureStock(tx, departureIds) {
+  for (const { booking_id } of await findStockMismatches(tx.db, { departureIds })) {
+    await setStockHeld(tx, booking_id, true);
   }
 }

@@ -68,6 +68,14 @@ test('moving an app booking and then its departure leaves the places sold', asyn
   assert.equal(departure.places_left, 0);
 });
 
+test('moving a departure before its app booking leaves the places sold', async () => {
+  const { product } = await createAppBooking();
+  await server.import('departures', [{ ...product.departure, date: addDays(product.date, 1) }]);
+
+  const departure = (await server.visitor.get(`/departures/${product.departure_id}`)).body;
+  assert.equal(departure.places_left, 0);
+});
+
 test('replacing a contact revokes the session and the checkout token', async () => {
   const { traveller, checkout, row } = await createAppBooking();
   await server.import('bookings', [{ ...row, contact_email: 'new.holder@example.com' }]);

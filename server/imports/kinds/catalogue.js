@@ -4,7 +4,7 @@ import { uniq } from 'es-toolkit';
 
 import { lockCatalogue, repriceDepartures, repriceProducts } from '../../controllers/offers.js';
 import { refreshSearchWords } from '../../controllers/search/entries.js';
-import { reconcileStock } from '../../controllers/stock.js';
+import { restoreDepartureStock } from '../../controllers/stock.js';
 import { findRoomOwners } from '../../models/offers.js';
 import { upsertRows } from '../../models/rows.js';
 import * as column from '../columns.js';
@@ -106,7 +106,7 @@ export const catalogueKinds = {
       ),
     async after(tx, departureIds) {
       await repriceDepartures(tx, departureIds);
-      await reconcileStock(tx, { departureIds });
+      await restoreDepartureStock(tx, departureIds);
     },
   },
 };
