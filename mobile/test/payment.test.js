@@ -60,6 +60,15 @@ test('an unsent payment keeps its idempotency key when the same purchase is begu
   expect(secondKey).toBe(firstKey);
 });
 
+test('an unsent payment keeps its idempotency key when its retry is rate limited', async () => {
+  await submitAndLookUp();
+  payments.pay.mockRejectedValue(failure({ code: 'too_many_requests', status: 429 }));
+
+  await store.dispatch(submitPayment(PURCHASE.total));
+
+  expect(getPurchase().attempt).toMatchObject({ key: getSentKeys()[0], state: 'unsent' });
+});
+
 test('another purchase gets a new idempotency key', async () => {
   await submitAndLookUp();
 

@@ -111,10 +111,17 @@ export const submitPayment =
   (amount, card) =>
   async (dispatch, getState, { payments, vault }) => {
     const unsentAttempt = getState().purchase.attempt;
+
+    function handleRejection(problem) {
+      // An unsent request can still arrive, so a transient error must not discard its key.
+      const keepsKey = unsentAttempt && !isFinal(problem);
+      dispatch(keepsKey ? attemptChanged(unsentAttempt) : rejectAttempt(problem));
+    }
+
     try {
       await dispatch(openAttempt(amount));
     } catch (error) {
-      dispatch(rejectAttempt(problemOf(error)));
+      handleRejection(problemOf(error));
       return;
     }
 
@@ -129,6 +136,6 @@ export const submitPayment =
       // 'key_reused' means that the unsent attempt arrived after all, with its own amount.
       if (problem.code === 'key_reused') dispatch(attemptChanged({ amount: unsentAttempt.amount }));
       // After a 5xx or no response, the attempt stays open until a lookup finds its result.
-      else if (problem.status < 500) dispatch(rejectAttempt(problem));
+      else if (problem.status < 500) handleRejection(problem);
     }
   };
