@@ -1,6 +1,6 @@
 import { useWords } from '../../hooks/useWords';
 import { Screen } from '../Screen';
-import { AskGuideState } from './AskGuideState';
+import { AskGuideState } from '../chat/AskGuideState';
 
 /** Replaces the seat or tax-free screen when the booking has no eligible flight. */
 export function NotOnThisTrip({ title, reason }) {

@@ -6,7 +6,7 @@ import { extrasRequests } from '../../api/extras';
 import { ExcursionCard } from '../../components/excursions/ExcursionCard';
 import { OutingChoice } from '../../components/excursions/OutingChoice';
 import { outingFacts } from '../../components/excursions/OutingTicket';
-import { AskGuideState } from '../../components/extras/AskGuideState';
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { Loaded } from '../../components/Loaded';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PriceBar } from '../../components/Price';

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { extrasRequests } from '../../api/extras';
 import { ExcursionOffer } from '../../components/excursions/ExcursionOffer';
 import { OutingTicket } from '../../components/excursions/OutingTicket';
-import { AskGuideState } from '../../components/extras/AskGuideState';
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { Loaded } from '../../components/Loaded';
 import { Screen, screenContent } from '../../components/Screen';
 import { Segments } from '../../components/Segments';

@@ -2,7 +2,7 @@ import { currentLeg } from '@solferd/rules/flights.js';
 
 import { LegCard } from '../../components/flights/LegCard';
 import { Screen } from '../../components/Screen';
-import { NotIncluded } from '../../components/trip/NotIncluded';
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useNow } from '../../hooks/useNow';
 import { useTrip } from '../../hooks/usePocket';
@@ -26,7 +26,11 @@ export default function FlightsScreen() {
       {topLeg ? (
         <LegCard leg={topLeg} />
       ) : (
-        <NotIncluded icon="airplane-off" title={t('flights.none')} />
+        <AskGuideState
+          icon="airplane-off"
+          title={t('flights.none')}
+          message={t('trip.notIncluded')}
+        />
       )}
       {otherLegs.map((leg) => (
         <LegCard key={leg.id} leg={leg} />

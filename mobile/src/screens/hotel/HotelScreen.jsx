@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { CallRow } from '../../components/trip/CallRow';
-import { NotIncluded } from '../../components/trip/NotIncluded';
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useTrip } from '../../hooks/usePocket';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
@@ -47,7 +47,7 @@ export default function HotelScreen() {
       {hotel ? (
         <HotelContent hotel={hotel} roomType={booking.room_type} />
       ) : (
-        <NotIncluded icon="bed-outline" title={t('hotel.none')} />
+        <AskGuideState icon="bed-outline" title={t('hotel.none')} message={t('trip.notIncluded')} />
       )}
     </Screen>
   );

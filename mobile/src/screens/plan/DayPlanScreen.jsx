@@ -9,7 +9,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { ProblemNotice } from '../../components/Notice';
 import { PlanDay } from '../../components/plan/PlanDay';
 import { Screen, screenContent } from '../../components/Screen';
-import { NotIncluded } from '../../components/trip/NotIncluded';
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useParts } from '../../hooks/useParts';
 import { usePlan } from '../../hooks/usePlan';
@@ -53,7 +53,11 @@ export default function DayPlanScreen() {
   if (entries.length === 0) {
     return (
       <Screen title={t('plan.title')}>
-        <NotIncluded icon="calendar-blank-outline" title={t('plan.none')} />
+        <AskGuideState
+          icon="calendar-blank-outline"
+          title={t('plan.none')}
+          message={t('trip.notIncluded')}
+        />
       </Screen>
     );
   }
