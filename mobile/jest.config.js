@@ -15,10 +15,14 @@ const UNCOMPILED = [
   'immer',
 ];
 
-const projectFor = (platform) => ({
+// These files test the store and the API client, which have no platform-specific code.
+const PLATFORM_INDEPENDENT_TESTS = '/test/(client|corruptedStore|launch|payment|realtime)\\.test';
+
+const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testPathIgnorePatterns: platform === 'ios' ? [PLATFORM_INDEPENDENT_TESTS] : [],
   setupFilesAfterEnv: [
     '<rootDir>/test/support/setup.js',
     '<rootDir>/test/support/failOnConsole.js',
@@ -29,7 +33,7 @@ const projectFor = (platform) => ({
 });
 
 module.exports = {
-  projects: ['ios', 'android'].map(projectFor),
+  projects: ['ios', 'android'].map(createProject),
   globalSetup: './test/support/startServer.mjs',
   globalTeardown: './test/support/stopServer.mjs',
   // The default leaves a core idle. Beyond four workers, duplicated compilation outweighs the gain.

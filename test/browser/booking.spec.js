@@ -89,7 +89,7 @@ test('acceptance 12: twelve travellers give the group message and no way on', as
 });
 
 test('case 4: a birth date picked at 00:30 in Oslo is stored as that day', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   await app.page.clock.install({ time: '2027-01-08T00:30:00+01:00' });

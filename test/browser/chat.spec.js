@@ -99,7 +99,7 @@ test('case 11: messages written offline survive a restart and arrive in order', 
 });
 
 test('case 12: a message whose receipt is lost with the socket is delivered once', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const { traveller } = await meet(server);
@@ -127,7 +127,7 @@ test('case 12: a message whose receipt is lost with the socket is delivered once
 });
 
 test("case 13: one booking's slow fetch and queued message never land under another", async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const { traveller: a, guide } = await meet(server);
@@ -160,7 +160,7 @@ test("case 13: one booking's slow fetch and queued message never land under anot
 });
 
 test('where sockets are blocked, messages still come and go, and a refused one keeps its text', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const { traveller, guide } = await meet(server);

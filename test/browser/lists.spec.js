@@ -72,7 +72,7 @@ test('acceptance 7: an item that is added, ticked, deleted and undone returns ti
 });
 
 test('items move by drag or by tap, and an undo within 5 seconds restores the place', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const booking = await bookingWith(server, ['Visa', 'Taxi', 'Cash', 'Keys']);
@@ -151,7 +151,7 @@ test('case 22: two phones edit one list offline, and both end with all three cha
 const things = (count) => Array.from({ length: count }, (_, at) => `Thing ${at}`);
 
 test('a tick in a list of 500 redraws that row and the progress, and makes one call', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const booking = await bookingWith(server, things(MAX_LIST_ITEMS));

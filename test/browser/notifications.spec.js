@@ -35,7 +35,10 @@ test('an imported flight status alerts once, leads to Flights, and changes it li
   expect(await toasts(app).count()).toBe(0);
 });
 
-test("a reminder opens its own booking, even from a guide's Inbox", async ({ app, server }) => {
+test("a reminder opens its own booking, even from a guide's Inbox", async ({
+  isolatedApp: app,
+  server,
+}) => {
   await app.page.clock.install();
   const booking = await server.makeBooking({ departs_in_min: 50 * 24 * 60, outstanding: 123_400 });
   await app.signIn(booking);
@@ -52,7 +55,7 @@ test("a reminder opens its own booking, even from a guide's Inbox", async ({ app
 
 for (const how of ['online', 'offline']) {
   test(`case 14: after signing out ${how}, a guide's answer brings no push, and no reminder comes`, async ({
-    app,
+    isolatedApp: app,
     server,
   }) => {
     const partner = await server.traveller({ departs_in_min: 10 * 24 * 60 });

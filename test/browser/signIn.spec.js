@@ -40,7 +40,7 @@ test('acceptance 1: a booking number, its e-mail and the code lead to the countd
 });
 
 test('acceptance 2: the wrong phone number gives "Booking not found", and five tries the lock', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const booking = await server.makeBooking();
@@ -67,7 +67,7 @@ test('acceptance 3: a group booking is refused, and gets no session', async ({ a
 
 for (const typed of ['042917', ' 042 917 ']) {
   test(`case 7: the code "${typed}" keeps its zero and is verified once`, async ({
-    app,
+    isolatedApp: app,
     server,
   }) => {
     const booking = await server.makeBooking();
@@ -115,7 +115,7 @@ test('a wrong code can be corrected with a new one, and going back keeps what wa
 });
 
 test('case 20: a token that outlived a reinstall gives a fresh install, and is revoked', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const booking = await server.makeBooking();

@@ -31,7 +31,7 @@ const julyOnCrete = (server) =>
   );
 
 test('acceptance 4: a minute after 2 h 05 min the countdown reads 2 h 04 min', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   const { booking, trip } = await server.traveller({ departs_in_min: 130 });
@@ -46,7 +46,7 @@ test('acceptance 4: a minute after 2 h 05 min the countdown reads 2 h 04 min', a
   await expect(app.text('Enjoy your holiday')).toBeVisible();
 });
 
-test("a minute's tick re-renders only the countdown", async ({ app, server }) => {
+test("a minute's tick re-renders only the countdown", async ({ isolatedApp: app, server }) => {
   const { booking, trip } = await server.traveller();
   await app.page.addInitScript(installRenderLog);
   await app.page.clock.install();
@@ -70,7 +70,10 @@ test("a minute's tick re-renders only the countdown", async ({ app, server }) =>
   expect(renderedTexts.filter((text) => !text || !countdownText.includes(text))).toEqual([]);
 });
 
-test('the countdown is right as soon as the app is resumed', async ({ app, server }) => {
+test('the countdown is right as soon as the app is resumed', async ({
+  isolatedApp: app,
+  server,
+}) => {
   const { booking, trip } = await server.traveller({ departs_in_min: 600 });
   await app.page.clock.install();
   await app.signIn(booking);
@@ -83,7 +86,7 @@ test('the countdown is right as soon as the app is resumed', async ({ app, serve
 });
 
 test('acceptance 5: offline, Weather shows the last forecast, its date and the banner', async ({
-  app,
+  isolatedApp: app,
   server,
 }) => {
   await app.signIn(await server.makeBooking());

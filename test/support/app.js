@@ -109,6 +109,7 @@ export async function attachApp(context, server) {
       // A same-origin document stops the app, and keeps the renderer process and its code cache.
       await page.goto('/metadata.json');
       await Promise.all([page, context].map((target) => target.unrouteAll(IGNORE_ROUTE_ERRORS)));
+      await page.emulateMedia({ reducedMotion: 'no-preference' });
       await dropSockets();
       connected = true;
 

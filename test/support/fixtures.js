@@ -3,6 +3,7 @@ import { seedDemo } from '@solferd/dev/demo/index.js';
 import sql from 'sql-template-tag';
 
 import { attachApp } from './app.js';
+import { PHONE } from './browser.js';
 import { startTestServer } from './server.js';
 import { serveWeb } from './webBuild.js';
 
@@ -58,5 +59,24 @@ export const test = base.extend({
     expect(complaints, 'console errors and warnings').toEqual([]);
   },
 
-  app: async ({ newPhone }, use) => use(await newPhone()),
+  /** For tests that install a clock, an init script, a WebSocket route or a listener on the page. */
+  isolatedApp: async ({ newPhone }, use) => use(await newPhone()),
+
+  workerApp: [
+    async ({ browser, server, web }, use) => {
+      const context = await browser.newContext({ ...PHONE, baseURL: web.url });
+      await use(await attachApp(context, server));
+      await context.close();
+    },
+    FOR_EACH_WORKER,
+  ],
+
+  /** A fresh install in the worker's own page, which saves compiling the app for every test. */
+  app: async ({ workerApp, server }, use) => {
+    await use(workerApp);
+    const consoleErrors = workerApp.complaints.splice(0);
+    await workerApp.resetDevice();
+    await resetServerClock(server);
+    expect(consoleErrors, 'console errors and warnings').toEqual([]);
+  },
 });

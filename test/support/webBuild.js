@@ -19,7 +19,8 @@ export default async function buildWeb() {
 
 export const serveWeb = () =>
   serve(
-    express().use(express.static(OUTPUT_DIRECTORY), (_request, response) =>
-      response.sendFile('index.html', { root: OUTPUT_DIRECTORY }),
+    express().use(
+      express.static(OUTPUT_DIRECTORY, { immutable: true, maxAge: '1h' }),
+      (_request, response) => response.sendFile('index.html', { root: OUTPUT_DIRECTORY }),
     ),
   );
