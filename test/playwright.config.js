@@ -6,6 +6,7 @@ import { launchOptions, PHONE } from './support/browser.js';
 
 export default defineConfig({
   globalSetup: './support/webBuild.js',
+  testDir: 'browser',
   outputDir: 'output/results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -14,8 +15,4 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: { ...PHONE, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
-  projects: [
-    { name: 'browser', testDir: 'browser' },
-    { name: 'screenshots', testDir: 'screenshots' },
-  ],
 });

@@ -1,47 +1,41 @@
 import { test } from '../support/fixtures.js';
 import { scenes } from './scenes.js';
 
-const LOCALES = { en: 'en-GB', nb: 'nb-NO' };
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const SETTLE_DELAY_MS = 250;
+const MIN_OVERFLOW_HEIGHT = 40;
+const MAX_OVERFLOW_HEIGHT = 2400;
 
-const picturesLoaded = () =>
+const hasLoadedImages = () =>
   [...document.images].every(
     (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
   );
 
-const hiddenHeight = () =>
+const measureOverflowHeight = () =>
   Math.max(
     0,
     ...[...document.querySelectorAll('div:not([aria-hidden=true] *)')]
-      .filter((box) => getComputedStyle(box).overflowY === 'auto')
-      .map((box) => box.scrollHeight - box.clientHeight),
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .map((element) => element.scrollHeight - element.clientHeight),
   );
 
-for (const [name, reach] of Object.entries(scenes)) {
-  for (const [language, locale] of Object.entries(LOCALES)) {
-    for (const viewport of VIEWPORTS) {
-      const variant = `${language}-${viewport.width}`;
+async function saveScreenshot(page, directory, sceneName) {
+  await page.waitForFunction(hasLoadedImages);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `output/screenshots/${directory}/${sceneName}.png` });
+}
 
-      test(`${variant} ${name}`, async ({ newPhone, server }) => {
-        const app = await newPhone({ locale, viewport, reducedMotion: 'reduce' });
-        const { page } = app;
-        async function capture(folder) {
-          await page.waitForFunction(picturesLoaded);
-          await page.waitForTimeout(250);
-          await page.screenshot({ path: `output/screenshots/${folder}/${name}.png` });
-        }
+for (const [sceneName, openScene] of Object.entries(scenes)) {
+  test(sceneName, async ({ app, server, deviceOptions: { viewport } }, { project }) => {
+    const { page } = app;
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await openScene({ app, server });
+    await saveScreenshot(page, project.name, sceneName);
 
-        await reach({ app, server });
-        await capture(variant);
-
-        const below = Math.min(2400, await page.evaluate(hiddenHeight));
-        if (below < 40) return;
-        await page.setViewportSize({ ...viewport, height: viewport.height + below });
-        await capture(`${variant}-whole`);
-      });
-    }
-  }
+    const overflowHeight = await page.evaluate(measureOverflowHeight);
+    if (overflowHeight < MIN_OVERFLOW_HEIGHT) return;
+    const height = viewport.height + Math.min(overflowHeight, MAX_OVERFLOW_HEIGHT);
+    await page.setViewportSize({ ...viewport, height });
+    await saveScreenshot(page, `${project.name}-whole`, sceneName);
+  });
 }

@@ -62,9 +62,12 @@ export const test = base.extend({
   /** For tests that install a clock, an init script, a WebSocket route or a listener on the page. */
   isolatedApp: async ({ newPhone }, use) => use(await newPhone()),
 
+  /** Browser context options for `app`, which override `PHONE`. */
+  deviceOptions: [{}, { scope: 'worker', option: true }],
+
   workerApp: [
-    async ({ browser, server, web }, use) => {
-      const context = await browser.newContext({ ...PHONE, baseURL: web.url });
+    async ({ browser, server, web, deviceOptions }, use) => {
+      const context = await browser.newContext({ ...PHONE, ...deviceOptions, baseURL: web.url });
       await use(await attachApp(context, server));
       await context.close();
     },

@@ -22,16 +22,7 @@ function Tab({ name, icon, unread, selected, onPress }) {
       aria-label={unread ? t('tabs.withUnread', { label, count: unread }) : label}
       onPress={onPress}
       style={[styles.tab, selected && styles.selected]}>
-      <View>
-        <Icon name={icon} size={24} color={selected ? 'orange' : 'mutedOnNavy'} />
-        {unread > 0 && (
-          <View style={styles.badge}>
-            <Text variant="caption" maxFontSizeMultiplier={1}>
-              {Math.min(unread, 99)}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={icon} size={24} color={selected ? 'orange' : 'mutedOnNavy'} />
       <Text
         variant="caption"
         color={selected ? 'onNavy' : 'mutedOnNavy'}
@@ -39,6 +30,13 @@ function Tab({ name, icon, unread, selected, onPress }) {
         maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
+      {unread > 0 && (
+        <View style={styles.badge}>
+          <Text variant="caption" maxFontSizeMultiplier={1}>
+            {Math.min(unread, 99)}
+          </Text>
+        </View>
+      )}
     </Tap>
   );
 }
@@ -82,8 +80,9 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.glass },
   badge: {
     position: 'absolute',
-    top: -4,
-    left: 16,
+    top: 2,
+    left: '50%',
+    marginLeft: spacing.xs,
     alignItems: 'center',
     width: 22,
     borderRadius: radii.pill,
