@@ -3,7 +3,8 @@ import { notFound } from '../refusal.js';
 import { todayAtHome } from '../time.js';
 
 export async function showProduct(context, { params, language }) {
-  const json = await findProductJson(context.db, params.id, todayAtHome(context), language);
+  const today = todayAtHome(context);
+  const json = await findProductJson(context.db, { id: params.id, today, language });
   if (!json) throw notFound('Product');
   return json;
 }

@@ -30,7 +30,7 @@ export const checkoutToken = (context, bookingId) => sign(context, { checkout: b
 export async function sessionFor(context, token) {
   const { checkout, sid } = claimsOf(context, token);
   if (checkout) return { role: 'checkout', booking_id: checkout };
-  return sid && findSession(context.db, sid);
+  return sid && findSession(context.db, { id: sid });
 }
 
 export const openSession = (context, userId, language) =>
@@ -39,7 +39,7 @@ export const openSession = (context, userId, language) =>
     await insertRows(tx.db, 'sessions', [
       { id, user_id: userId, language, created_at: tx.clock.now() },
     ]);
-    const session = await findSession(tx.db, id);
+    const session = await findSession(tx.db, { id });
     if (!session) throw new Refusal(403, 'forbidden', 'This account can no longer sign in');
 
     if (session.booking_id) await seedLists(tx, session.booking_id);

@@ -1,30 +1,28 @@
 import { USUAL_PARTY } from '@solferd/rules/search.js';
-import { memoize } from 'es-toolkit';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 
+import { createBatchedQuery } from '../database/batch.js';
 import { asArray, asObject, inLanguage, toJsonText } from './fragments.js';
 import { hotelById } from './trip.js';
 
-const buildProductSql = memoize((language) => {
-  const lang = inLanguage(language);
-  const destination = sql`
-    select id, name ->> ${lang} as name, country ->> ${lang} as country,
-      tagline ->> ${lang} as tagline, lat, lng, photo_url, air_c, sea_c
-    from destinations where id = p.destination_id`;
-  const product = sql`
-    select p.id, p.destination_id, p.type, p.name ->> ${lang} as name, p.rating, p.media_urls,
-      p.facts ->> ${lang} as facts,
-      (select min(prices[$3]) from offers where product_id = p.id and date > $2) as price_from,
-      ${asObject(destination)} as destination,
-      ${asObject(hotelById(sql`p.hotel_id`, lang))} as hotel
-    from products p where p.id = $1`;
-  return sql`select ${toJsonText(product)} as json`.text;
-});
+const productDestination = sql`
+  select id, name ->> input.language as name, country ->> input.language as country,
+    tagline ->> input.language as tagline, lat, lng, photo_url, air_c, sea_c
+  from destinations where id = p.destination_id`;
 
-export async function findProductJson(db, id, today, language) {
-  const row = await db.one({ text: buildProductSql(language), values: [id, today, USUAL_PARTY] });
-  return row.json;
-}
+const lowestPrice = sql`
+  select min(prices[${raw(String(USUAL_PARTY))}]) from offers
+  where product_id = p.id and date > input.today`;
+
+export const findProductJson = createBatchedQuery(
+  'id uuid, today date, language text',
+  toJsonText(sql`
+    select p.id, p.destination_id, p.type, p.name ->> input.language as name, p.rating,
+      p.media_urls, p.facts ->> input.language as facts, (${lowestPrice}) as price_from,
+      ${asObject(productDestination)} as destination,
+      ${asObject(hotelById(sql`p.hotel_id`, sql`input.language`))} as hotel
+    from products p where p.id = input.id`),
+);
 
 /** The featured places and the themes that have anything on sale. */
 export function findInspiration(db, language) {

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 
+import { createBatchedQuery } from '../database/batch.js';
 import { asRowsOf } from './rows.js';
 
 export const findProductsToIndex = (db, { destinationIds = [], hotelIds = [], productIds = [] }) =>
@@ -23,16 +24,13 @@ export async function addWordCounts(db, changes) {
   await db.run(sql`delete from search_words where entry_count = 0`);
 }
 
-/** For each of the beginnings, about how many products have a word that starts so. */
-export async function countEntriesStarting(db, beginnings) {
-  const { counts } = await db.one(sql`
-    select array(
-      select (
-        select coalesce(sum(entry_count), 0)::int from search_words
-        where word >= typed and word < typed || chr(1114111))
-      from unnest((select ${beginnings}::text[])) typed) as counts`);
-  return counts;
-}
+/** Estimates how many products have a word that starts with `prefix`. */
+export const countEntriesWithPrefix = createBatchedQuery(
+  'prefix text',
+  sql`(
+    select coalesce(sum(entry_count), 0)::int from search_words
+    where word >= input.prefix and word < input.prefix || chr(1114111))`,
+);
 
 /** Words that begin like one of the patterns made from `typed`, and whether that is the `whole`. */
 export const findWordsLike = (db, typed, patterns) =>

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 
-import { asObject } from './fragments.js';
+import { asObject, toJsonText } from './fragments.js';
 import { asRowsOf } from './rows.js';
 
 export const seatsOfLeg = sql`
@@ -17,7 +17,7 @@ export const layoutOfFlight = sql`
 /** `taken` is the codes with spaces between, which is far quicker to read than an array. */
 export const findSeatMap = (db, bookingId, legId) =>
   db.one(sql`
-    select ${asObject(layoutOfFlight)}::text as layout_json,
+    select ${toJsonText(layoutOfFlight)} as layout_json,
       (select coalesce(string_agg(code, ' '), '') from seats where flight_id = f.id) as taken
     from flight_legs l join flights f on f.id = l.flight_id
     where l.id = ${legId} and l.booking_id = ${bookingId}`);

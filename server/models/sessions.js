@@ -1,8 +1,12 @@
 import sql from 'sql-template-tag';
 
+import { createBatchedQuery } from '../database/batch.js';
+import { asObject } from './fragments.js';
+
 /** `trip` is just enough to tell whether a phone's copy is current, without a second query. */
-export const findSession = (db, id) =>
-  db.one(sql`
+export const findSession = createBatchedQuery(
+  'id uuid',
+  asObject(sql`
     select s.id, s.user_id, u.role, u.name, b.id as booking_id,
       coalesce(b.destination_id, u.guide_destination_id) as destination_id,
       json_build_object(
@@ -12,7 +16,8 @@ export const findSession = (db, id) =>
     from sessions s
     join users u on u.id = s.user_id
     left join bookings b on b.user_id = u.id
-    where s.id = ${id} and u.active and (b.is_group or b.is_special) is not true`);
+    where s.id = input.id and u.active and (b.is_group or b.is_special) is not true`),
+);
 
 export const findLiveSessions = (db, ids) =>
   db.all(sql`select id from sessions where id = any(${ids})`);

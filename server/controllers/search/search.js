@@ -5,7 +5,7 @@ import { USUAL_PARTY } from '@solferd/rules/search.js';
 import { uniq } from 'es-toolkit';
 
 import { countOffers, FEW_OFFERS, findPageJson, PAGE_SIZE } from '../../models/search.js';
-import { countEntriesStarting, findWordsLike } from '../../models/searchWords.js';
+import { countEntriesWithPrefix, findWordsLike } from '../../models/searchWords.js';
 import { todayAtHome } from '../../time.js';
 import { tagOf, typoPatterns, wordsOf } from './words.js';
 
@@ -29,7 +29,9 @@ async function mend(db, typed) {
 
 /** The words as a tsquery, and whether few products have them all. Nothing if one is unknown. */
 async function lookUp(db, words) {
-  const counts = await countEntriesStarting(db, [...words, ...TYPE_TAGS]);
+  const counts = await Promise.all(
+    [...words, ...TYPE_TAGS].map((prefix) => countEntriesWithPrefix(db, { prefix })),
+  );
   const total = sum(counts.slice(words.length));
   const terms = await Promise.all(
     words.map((word, at) =>
