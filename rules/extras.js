@@ -1,13 +1,10 @@
 // The fields that each extra adds to a payment.
 import { z } from 'zod';
 
-import { date, id, text } from './fields.js';
+import { date, hasUniqueValues, id, text } from './fields.js';
 import { MAX_LINE_QUANTITY, MAX_PARTY } from './limits.js';
 
 const MAX_ORDER_LINES = 200;
-
-const noRepeated = (field) => (items) =>
-  new Set(items.map((item) => item[field])).size === items.length;
 
 export const seatCode = text(3)
   .toUpperCase()
@@ -19,8 +16,8 @@ export const seatOrder = {
     .array(z.object({ code: seatCode, traveller_id: id }))
     .min(1)
     .max(MAX_PARTY)
-    .refine(noRepeated('code'), 'repeated')
-    .refine(noRepeated('traveller_id'), 'repeated'),
+    .refine(hasUniqueValues('code'), 'repeated')
+    .refine(hasUniqueValues('traveller_id'), 'repeated'),
 };
 
 export const excursionOrder = {
@@ -35,6 +32,6 @@ export const taxFreeOrder = {
     .array(z.object({ product_id: id, qty: z.int().min(1).max(MAX_LINE_QUANTITY) }))
     .min(1)
     .max(MAX_ORDER_LINES)
-    .refine(noRepeated('product_id'), 'repeated'),
+    .refine(hasUniqueValues('product_id'), 'repeated'),
   alcohol_for: id.optional(),
 };

@@ -28,3 +28,7 @@ export const date = z.iso
   .refine((value) => value >= '1900' && value < '2200', 'not_a_date');
 
 export const amount = z.int().min(0).max(MAX_AMOUNT);
+
+/** Returns an array refinement that fails if two items have the same value in `field`. */
+export const hasUniqueValues = (field) => (items) =>
+  new Set(items.map((item) => item[field])).size === items.length;

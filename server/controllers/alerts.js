@@ -9,6 +9,7 @@ import { mapValues } from 'es-toolkit';
 
 import { publish, rooms } from '../models/events.js';
 import { inEachLanguage } from '../texts/languages.js';
+import { truncateText } from '../texts/truncate.js';
 import { fromNow } from '../time.js';
 
 // Keeps an alert within both NOTIFY's and Apple's size limits.
@@ -16,11 +17,8 @@ const MAX_CHARACTERS = 240;
 // After an outage, news of a gate that has changed again since would mislead.
 const WORTH_PUSHING_FOR = 2 * HOUR;
 
-function shorten(words) {
-  const characters = [...words];
-  if (characters.length <= MAX_CHARACTERS) return words;
-  return `${characters.slice(0, MAX_CHARACTERS - 1).join('')}…`;
-}
+const truncateFields = (fields) =>
+  mapValues(fields, (value) => truncateText(value, MAX_CHARACTERS));
 
 /** Sends many alerts at once. Each also names its `booking_id`, or its guides' `destination_id`. */
 export async function sendAlerts(context, alerts) {
@@ -34,7 +32,7 @@ export async function sendAlerts(context, alerts) {
       id: randomUUID(),
       topic,
       path,
-      texts: inEachLanguage((language) => mapValues(text(language), shorten)),
+      texts: inEachLanguage((language) => truncateFields(text(language))),
     },
   }));
   await publish(

@@ -1,16 +1,17 @@
 import { formatMoney } from '@solferd/rules/money.js';
 import { isNil, sortBy } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
 
 import { Refusal } from '../refusal.js';
+import { truncateText } from '../texts/truncate.js';
 import { keyColumnsOf, storedNameOf } from './columns.js';
 
 const MAX_PROBLEMS = 100;
+const MAX_QUOTE_LENGTH = 60;
 
 /** Stands in for the value of a cell that can't be read. Its message is the cause. */
 export class Unreadable extends Error {}
 
-export const quoted = (value) => truncate(JSON.stringify(value), { length: 60 });
+export const quoted = (value) => truncateText(JSON.stringify(value), MAX_QUOTE_LENGTH);
 
 export const importRefused = (message, details) =>
   new Refusal(422, 'import_refused', message, details);

@@ -1,4 +1,5 @@
 import { letter } from './letter.js';
+import { truncateText } from './truncate.js';
 
 const EXCERPT_LENGTH = 120;
 
@@ -29,18 +30,12 @@ const TEXTS = {
   },
 };
 
-function excerptOf(text) {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const excerpt = characters.slice(0, EXCERPT_LENGTH).join('');
-  return characters.length > EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
-}
-
 const headline = (kind, name, language) => TEXTS[language][kind](name ?? TEXTS[language].someone);
 
 /** An alert's text. `kind` is 'question', 'reply' or 'notice'. */
 export const messageAlert = (kind, name, text) => (language) => ({
   title: headline(kind, name, language),
-  body: excerptOf(text),
+  body: truncateText(text.replace(/\s+/g, ' '), EXCERPT_LENGTH),
 });
 
 export const escalationAlert = (name) => (language) => ({
