@@ -18,6 +18,10 @@ function asPhone(typed) {
   return phone?.isPossible() ? phone.number : undefined;
 }
 
+/** A stored E.164 `number` with its digits grouped, such as `+34 928 00 00 01`. */
+export const formatPhoneNumber = (number) =>
+  parsePhoneNumberFromString(number).formatInternational();
+
 export const isEmail = (value) => value.includes('@');
 
 const normalised = (read, problem) => text(254).transform(read).refine(Boolean, problem);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { minutesUntil, msUntilNextMinute, splitMinutes } from '../countdown.js';
 import { ageOn, HOUR, weekdayOf } from '../dates.js';
-import { formatDate } from '../dateText.js';
+import { formatDate, formatDateRange } from '../dateText.js';
 import { instantAt, localDate, localTime } from '../zones.js';
 import { anyInstant, holdsFor, OSLO } from './support.js';
 
@@ -60,4 +60,17 @@ test('dates are written as each language does', () => {
   assert.equal(formatDate('2027-07-03', 'en'), '3 July 2027');
   assert.equal(formatDate('2027-07-03', 'nb', 'heading'), 'Lørdag 3. juli');
   assert.equal(weekdayOf('2027-07-04'), 7);
+});
+
+test('a date range names a shared month once', () => {
+  assert.equal(formatDateRange('2027-02-08', '2027-02-15', 'nb'), '8.–15. feb. 2027');
+  assert.equal(formatDateRange('2027-02-08', '2027-02-15', 'en'), '8–15 Feb 2027');
+});
+
+test('a date range across months names both', () => {
+  assert.equal(formatDateRange('2027-12-28', '2028-01-04', 'nb'), '28. des. – 4. jan. 2028');
+});
+
+test('a date range of one day is that date', () => {
+  assert.equal(formatDateRange('2027-02-08', '2027-02-08', 'en'), '8 Feb 2027');
 });

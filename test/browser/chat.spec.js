@@ -16,11 +16,6 @@ async function openAsk(app, { booking }) {
   await app.tab('Ask a Guide').click();
 }
 
-async function write(app, text) {
-  await app.role('textbox').fill(text);
-  await app.button('Send').click();
-}
-
 const textsOf = async (traveller) =>
   (await traveller.get('/thread/messages')).body.items.map(({ text }) => text);
 
@@ -40,7 +35,7 @@ test('acceptance 8: a question shows in the Guide Inbox, and the reply answers t
   await expect(app.text('Answer within 30 minutes')).toBeVisible();
   await expect(desk.text('Nobody is waiting')).toBeVisible();
 
-  await write(app, 'Is there a pharmacy nearby?');
+  await app.sendMessage('Is there a pharmacy nearby?');
   await expect(app.text('Delivered')).toBeVisible();
   await expect(app.text(/hear from us by \d\d:\d\d/)).toBeVisible();
   await app.role('textbox').fill('Half a thou');
@@ -49,7 +44,7 @@ test('acceptance 8: a question shows in the Guide Inbox, and the reply answers t
   await expect(desk.tab('Inbox, 1 new')).toBeVisible();
   await desk.button('Is there a pharmacy nearby?').click();
   await expect(desk.button(/Solferd Beach Club.*2.travellers.*SF.613/)).toBeVisible();
-  await write(desk, 'Yes, across the street.');
+  await desk.sendMessage('Yes, across the street.');
   await expect(desk.text('Answered', EXACT)).toBeVisible();
 
   await expect(app.button(/^Ask a Guide.*1 new message/)).toBeVisible();
@@ -85,7 +80,7 @@ test('case 11: messages written offline survive a restart and arrive in order', 
   await app.role('textbox').fill(`${texts[0]}!`);
   await expect(app.text('1001/1000')).toBeVisible();
   await expect(app.button('Send')).toBeDisabled();
-  for (const text of texts) await write(app, text);
+  for (const text of texts) await app.sendMessage(text);
   await app.page.reload();
   await expect(app.text('Waiting to send')).toHaveCount(3);
 
@@ -118,7 +113,7 @@ test('case 12: a message whose receipt is lost with the socket is delivered once
   const resent = app.page.waitForResponse(
     (response) => response.request().method() === 'POST' && response.url().endsWith('/messages'),
   );
-  await write(app, 'Is the pool heated?');
+  await app.sendMessage('Is the pool heated?');
 
   expect(await (await resent).json()).toEqual(lostReceipt);
   await expect(app.text('Delivered')).toHaveCount(1);
@@ -142,8 +137,8 @@ test("case 13: one booking's slow fetch and queued message never land under anot
     released.then(() => route.fallback()),
   );
   await openAsk(app, a);
-  await write(app, 'Secret on its way');
-  await write(app, 'Secret in the queue');
+  await app.sendMessage('Secret on its way');
+  await app.sendMessage('Secret in the queue');
   await expect(app.text(/^(Sent|Waiting to send)$/)).toHaveText(['Waiting to send', 'Sent']);
 
   await app.tab('Profile').click();
@@ -171,8 +166,8 @@ test('where sockets are blocked, messages still come and go, and a refused one k
       : route.fallback(),
   );
   await openAsk(app, traveller);
-  await write(app, 'Refuse me');
-  await write(app, 'Let me through');
+  await app.sendMessage('Refuse me');
+  await app.sendMessage('Let me through');
   await expect(app.text('Not sent', EXACT)).toBeVisible();
   await expect(app.text('Delivered')).toBeVisible();
 
@@ -202,7 +197,7 @@ test('a thread of 5,000 is kept without being opened, and reads offline', async 
     await app.page.mouse.wheel(0, -500);
     await expect(app.text('Message 4960')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
-  await write(app, 'The very last');
+  await app.sendMessage('The very last');
   await expect(app.text('Waiting to send')).toBeInViewport();
 });
 

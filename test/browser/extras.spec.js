@@ -5,12 +5,6 @@ import { expect, test } from '../support/fixtures.js';
 
 const seat = (app, code) => app.role('checkbox', new RegExp(`^${code},`));
 
-async function payAndFinish(app) {
-  await app.button('Go to payment').click();
-  await app.pay();
-  await app.button('Done').click();
-}
-
 async function addToffee(app, server, booking) {
   await server.import('tax-free', GOODS);
   await app.signIn(booking);
@@ -41,7 +35,7 @@ test('acceptance 9: paying for 12A after another booking took it gives an error 
 
   await seat(app, '12C').click();
   await expect(app.role('alert')).toBeHidden();
-  await payAndFinish(app);
+  await app.completePurchase();
   await expect(seat(app, '12C')).toHaveAccessibleName('12C, aisle, Yours, Ingrid Solheim');
 
   await app.goOffline();
@@ -61,7 +55,7 @@ test('a family is seated together on a wide body at 320 wide, and then moves for
   await expect(app.role('radio')).toHaveText([/Ingrid.*2A/, /Jonas.*2C/, /Emma.*2B/]);
   await seat(app, '42J').waitFor();
   await expect(seat(app, '2A')).toBeInViewport();
-  await payAndFinish(app);
+  await app.completePurchase();
 
   await app.role('radio', 'Emma').click();
   await seat(app, '9J').click();
@@ -86,7 +80,7 @@ test('an excursion is bought, read offline, and cancelled with a refund', async 
   await app.button('Sunset sailing').click();
   await app.role('radio', '5 places left').last().click();
   await app.button('Participants: one fewer').click();
-  await payAndFinish(app);
+  await app.completePurchase();
   await expect(app.text('Confirmed')).toBeVisible();
 
   await app.goOffline();
@@ -120,7 +114,7 @@ test('a tax-free cart survives a restart, counts earlier orders in the quota, an
   await app.button('Go to cart').click();
   await expect(app.text('10 × Arctic toffee')).toBeVisible();
   await expect(app.role('group', 'Customs quota')).toContainText(/over your quota.*3 of 2 litres/);
-  await payAndFinish(app);
+  await app.completePurchase();
 
   await app.button('Cancel order').first().click();
   await app.button('Cancel and refund').click();
@@ -141,7 +135,7 @@ test('acceptance 6: in airplane mode, Tax-free has ordering disabled under the o
 
   await app.open();
   await app.button(/^Tax-free/).click();
-  await expect(app.text('You are offline. Connect to order tax-free.')).toBeVisible();
+  await expect(app.text('You are offline. Connect to order.')).toBeVisible();
   await expect(app.button('Go to cart')).toBeDisabled();
 
   await app.goOnline();

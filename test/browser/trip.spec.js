@@ -176,6 +176,7 @@ test('Hotel shows the room and the week, and the address where there is no map',
     'Double room with sea view',
     address,
     lat.toFixed(4),
+    '+34 928 00 00 01',
     ...activities.map(({ title }) => title),
   ]) {
     await expect(app.text(words).first()).toBeVisible();

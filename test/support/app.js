@@ -52,6 +52,14 @@ export async function attachApp(context, server) {
     await page.waitForURL(home);
   }
 
+  /** Resolves once My Trip opens, which can be before its data has loaded. */
+  async function submitSignIn({ booking_number, contact_email }) {
+    await page.goto('/sign-in');
+    await field(t('signIn.bookingNumber')).fill(booking_number);
+    await field(t('signIn.contact')).fill(contact_email);
+    await enterCode(contact_email, '/trip');
+  }
+
   return {
     page,
     complaints,
@@ -64,12 +72,10 @@ export async function attachApp(context, server) {
     text: (words, options) => shown(page.getByText(words, options)),
     open: (path = '/') => page.goto(path),
     dropSockets,
+    submitSignIn,
 
-    async signIn({ booking_number, contact_email }) {
-      await page.goto('/sign-in');
-      await field(t('signIn.bookingNumber')).fill(booking_number);
-      await field(t('signIn.contact')).fill(contact_email);
-      await enterCode(contact_email, '/trip');
+    async signIn(booking) {
+      await submitSignIn(booking);
       await button(t('payment.status')).waitFor();
     },
 
@@ -86,6 +92,18 @@ export async function attachApp(context, server) {
       await field(t('payment.expiry')).fill(expiry);
       await field(t('payment.cvc')).fill(cvc);
       await page.getByRole('button').last().click(clickOptions);
+    },
+
+    /** Goes from an extra's screen through Payment and its confirmation. */
+    async completePurchase() {
+      await button(t('common.toPayment')).click();
+      await this.pay();
+      await button(t('common.done')).click();
+    },
+
+    async sendMessage(text) {
+      await role('textbox').fill(text);
+      await button(t('chat.send')).click();
     },
 
     /** Airplane mode: nothing reaches the server, but the app itself still starts, as on a phone. */

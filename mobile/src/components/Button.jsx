@@ -21,6 +21,7 @@ export function Button({
     <Tap
       aria-busy={busy}
       disabled={disabled || busy}
+      dimmed={Boolean(disabled) && !busy}
       style={[styles.button, compact && styles.compact, surface, style]}
       {...props}>
       {busy ? (

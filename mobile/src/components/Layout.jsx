@@ -5,10 +5,7 @@ import { colors, spacing } from '../theme';
 /** `gap` names a spacing of the theme. */
 export function Column({ gap = 'md', align, grow, style, ...props }) {
   return (
-    <View
-      style={[{ gap: spacing[gap], alignItems: align }, grow && styles.grow, style]}
-      {...props}
-    />
+    <View style={[gapStyles[gap], { alignItems: align }, grow && styles.grow, style]} {...props} />
   );
 }
 
@@ -25,6 +22,13 @@ export function Row({ align = 'center', wrap, spread, style, ...props }) {
 export function Divider({ color = 'hairline' }) {
   return <View style={[styles.divider, { backgroundColor: colors[color] }]} />;
 }
+
+// Each axis is set separately, so that `style` can override one of them.
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(spacing).map(([name, size]) => [name, { rowGap: size, columnGap: size }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -7,34 +7,36 @@ import { Column } from './Layout';
 
 const LINE_WIDTHS = ['55%', '90%', '70%'];
 
-/** Cards in the shape of what is loading: so many, with so many `lines`, under a `picture` so high. */
-export function Skeleton({ cards = 3, lines = 2, picture = 0 }) {
+/** A `Column` that screen readers announce as one loading indicator. */
+export function LoadingRegion(props) {
   const { t } = useWords();
+  return <Column accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
+}
+
+export function SkeletonLine({ width, height = spacing.lg, color = 'navyTint' }) {
+  return <View style={[styles.line, { width, height, backgroundColor: colors[color] }]} />;
+}
+
+/** Placeholder `cards`, each with a number of `lines` under an image of height `picture`. */
+export function Skeleton({ cards = 3, lines = 2, picture = 0 }) {
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
-      {Array.from({ length: cards }, (_, card) => (
-        <Card key={card} flush>
-          <View style={[styles.blank, { height: picture }]} />
+    <LoadingRegion gap="lg">
+      {Array.from({ length: cards }, (_, cardIndex) => (
+        <Card key={cardIndex} flush>
+          <View style={[styles.image, { height: picture }]} />
           <Column style={styles.lines}>
-            {Array.from({ length: lines }, (_, line) => (
-              <View
-                key={line}
-                style={[
-                  styles.blank,
-                  styles.line,
-                  { width: LINE_WIDTHS[line % LINE_WIDTHS.length] },
-                ]}
-              />
+            {Array.from({ length: lines }, (_, lineIndex) => (
+              <SkeletonLine key={lineIndex} width={LINE_WIDTHS[lineIndex % LINE_WIDTHS.length]} />
             ))}
           </Column>
         </Card>
       ))}
-    </Column>
+    </LoadingRegion>
   );
 }
 
 const styles = StyleSheet.create({
-  blank: { backgroundColor: colors.navyTint },
+  image: { backgroundColor: colors.navyTint },
   lines: { padding: spacing.xl },
-  line: { height: spacing.lg, borderRadius: radii.pill },
+  line: { borderRadius: radii.pill },
 });

@@ -2,8 +2,8 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { sizes } from '../theme';
 
-/** A `Pressable` with the minimum touch target size and pressed feedback. It isn't dimmed while busy. */
-export function Tap({ role = 'button', disabled, style, ...props }) {
+/** A `Pressable` with the minimum touch target size and pressed feedback. */
+export function Tap({ role = 'button', disabled, dimmed = disabled, style, ...props }) {
   return (
     <Pressable
       role={role}
@@ -12,7 +12,7 @@ export function Tap({ role = 'button', disabled, style, ...props }) {
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && !props['aria-busy'] && styles.disabled,
+        dimmed && styles.dimmed,
       ]}
       {...props}
     />
@@ -22,5 +22,5 @@ export function Tap({ role = 'button', disabled, style, ...props }) {
 const styles = StyleSheet.create({
   target: { minWidth: sizes.touch, minHeight: sizes.touch, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });

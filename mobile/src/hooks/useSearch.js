@@ -2,6 +2,7 @@ import { SORTS, USUAL_PARTY } from '@solferd/rules/search.js';
 import { useEffect, useState } from 'react';
 
 import { catalogueRequests } from '../api/catalogue';
+import { flattenPages } from '../utils/pages';
 import { useRemotePages } from './useRemote';
 
 const TYPING_PAUSE = 200;
@@ -35,9 +36,6 @@ export function useSearch({ text, topic, ...filters }) {
   const query = useRemotePages(
     catalogueRequests.search({ q, ...filters, ...(topic && { [topic.kind]: topic.id }) }),
   );
-  const shown = query.isError ? query.currentData : query.data;
-  const found = shown?.pages.flatMap((page) => page.items) ?? [];
-  // A product whose price rises between two pages is on both.
-  const products = [...new Map(found.map((product) => [product.id, product])).values()];
+  const products = flattenPages(query.isError ? query.currentData : query.data);
   return { query, products, outdated: !query.currentData, loadMore: useNextPage(query) };
 }

@@ -1,5 +1,6 @@
 import { splitMinutes } from '@solferd/rules/countdown.js';
-import { formatDate } from '@solferd/rules/dateText.js';
+import { daysBetween } from '@solferd/rules/dates.js';
+import { formatDate, formatDateRange } from '@solferd/rules/dateText.js';
 import { formatMoney } from '@solferd/rules/money.js';
 import { localDate, localTime } from '@solferd/rules/zones.js';
 
@@ -10,9 +11,11 @@ const MAX_NO_WRAP_LENGTH = 14;
 const preventWrap = (fact) =>
   fact.length > MAX_NO_WRAP_LENGTH ? fact : fact.replaceAll(' ', '\u00a0');
 
+const joinDayToMonth = (dateText) => dateText.replace(/(\d\.?) /, '$1\u00a0');
+
 /** `t`, and the formatters of money, dates and problems for `language`. */
 export function createFormatters(t, language) {
-  const date = (day, style) => formatDate(day, language, style);
+  const date = (day, style) => joinDayToMonth(formatDate(day, language, style));
 
   return {
     t,
@@ -23,7 +26,7 @@ export function createFormatters(t, language) {
     /** Joins the non-empty `parts` with dots. A part up to MAX_NO_WRAP_LENGTH never wraps. */
     facts: (...parts) => parts.filter(Boolean).map(preventWrap).join('\u00a0· '),
     date,
-    dateRange: (from, to) => `${date(from, 'short')} – ${date(to, 'short')} ${to.slice(0, 4)}`,
+    dateRange: (from, to) => formatDateRange(from, to, language),
 
     /** These three format `instant` in `zone`, which defaults to the device's time zone. */
     time: (instant, zone = getDeviceZone(instant)) => localTime(zone, instant),
@@ -33,6 +36,12 @@ export function createFormatters(t, language) {
         date: date(localDate(zone, instant), 'dayMonth'),
         time: localTime(zone, instant),
       }),
+
+    /** "Today" or "Tomorrow", or undefined for any other `day`. */
+    formatRelativeDay(day, today) {
+      const key = ['common.today', 'common.tomorrow'][daysBetween(today, day)];
+      return key && t(key);
+    },
 
     /** "5 h 45 min", "4 h" or "20 min". */
     duration(totalMinutes) {

@@ -9,11 +9,11 @@ import { selectMessages, selectUnsent } from '../../store/chat/slice';
 import { colors, spacing } from '../../theme';
 import { ErrorState } from '../EmptyState';
 import { Screen, screenContent } from '../Screen';
-import { RetryNotice } from '../trip/RetryNotice';
+import { RetryNotice } from '../RetryNotice';
 import { Composer } from './Composer';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageList } from './MessageList';
-import { useThreadSync } from './useThreadSync';
+import { useThreadSync } from '../../hooks/useThreadSync';
 
 /** On a small phone, the keyboard or large text would leave no room for the messages. */
 function Pinned({ children }) {

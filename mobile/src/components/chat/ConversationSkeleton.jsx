@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useWords } from '../../hooks/useWords';
 import { colors, radii, spacing } from '../../theme';
-import { Column } from '../Layout';
+import { LoadingRegion } from '../Skeleton';
 
 export function ConversationSkeleton() {
-  const { t } = useWords();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="sm">
+    <LoadingRegion gap="sm">
       <View style={[styles.bubble, styles.own]} />
       <View style={[styles.bubble, styles.other]} />
       <View style={[styles.bubble, styles.own]} />
-    </Column>
+    </LoadingRegion>
   );
 }
 

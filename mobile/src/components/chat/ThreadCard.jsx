@@ -8,7 +8,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { LinkRow } from '../LinkRow';
 import { Text } from '../Text';
-import { useReplyClock } from './useReplyClock';
+import { useReplyClock } from '../../hooks/useReplyClock';
 import { WaitMarks } from './WaitMarks';
 
 export function ThreadCard({ thread }) {

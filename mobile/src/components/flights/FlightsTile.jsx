@@ -1,6 +1,6 @@
-import { currentLeg, legTimes } from '@solferd/rules/flights.js';
+import { legTimes } from '@solferd/rules/flights.js';
 
-import { useNow } from '../../hooks/useNow';
+import { useCurrentLeg } from '../../hooks/useCurrentLeg';
 import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
 import { TripTile } from '../trip/TripTile';
@@ -10,7 +10,7 @@ const FLAGS = { delayed: 'warning', cancelled: 'bad' };
 export function FlightsTile() {
   const { t, date, facts } = useWords();
   const { legs, zones } = useTrip();
-  const leg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
+  const leg = useCurrentLeg(legs);
   const times = legTimes(leg, zones);
   const flag = FLAGS[leg.status];
   const gateOrDate = leg.gate

@@ -9,16 +9,15 @@ import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { MOMENT_LOOKS } from './looks';
-import { formatRelativeDay } from './formatRelativeDay';
 
 export function NextMoment() {
   const words = useWords();
   const { next, today } = usePlan();
   if (!next) return null;
 
-  const { t, date } = words;
+  const { t, date, formatRelativeDay } = words;
   const { title } = momentText(next, words);
-  const day = formatRelativeDay(next.date, today, t) ?? date(next.date, 'short');
+  const day = formatRelativeDay(next.date, today) ?? date(next.date, 'short');
   const when = (next.date === today && next.time) || day;
 
   return (

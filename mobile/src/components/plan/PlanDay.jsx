@@ -6,12 +6,11 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { formatRelativeDay } from './formatRelativeDay';
 import { PlanEntry } from './PlanEntry';
 
 export function PlanDay({ day, today, nextId }) {
-  const { t, date } = useWords();
-  const relativeDay = formatRelativeDay(day.date, today, t);
+  const { t, date, formatRelativeDay } = useWords();
+  const relativeDay = formatRelativeDay(day.date, today);
   const name = date(day.date, 'heading');
 
   return (

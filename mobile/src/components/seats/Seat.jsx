@@ -10,6 +10,7 @@ import { SeatShape } from './SeatShape';
 export const Seat = memo(function Seat({ code, look, place, price, sitter, disabled, act }) {
   const { t, money } = useWords();
   const taken = look === 'taken';
+  const isDisabled = disabled || taken;
   const label = [code, t(`seats.places.${place}`), t(`seats.looks.${look}`)];
 
   function toggleSeat() {
@@ -22,7 +23,8 @@ export const Seat = memo(function Seat({ code, look, place, price, sitter, disab
       role="checkbox"
       aria-checked={Boolean(sitter)}
       aria-label={label.concat(taken ? [] : (sitter ?? money(price))).join(', ')}
-      disabled={disabled || taken}
+      disabled={isDisabled}
+      dimmed={isDisabled && look !== 'bought'}
       onPress={toggleSeat}>
       <SeatShape look={look} mark={sitter ? getInitials(sitter) : code.at(-1)} />
     </Tap>

@@ -1,8 +1,7 @@
 import { seatsCloseAt } from '@solferd/rules/cutoffs.js';
-import { currentLeg } from '@solferd/rules/flights.js';
 
 import { useOpenLegs } from '../../hooks/useLegSale';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentLeg } from '../../hooks/useCurrentLeg';
 import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
 import { TripTile } from '../trip/TripTile';
@@ -11,7 +10,7 @@ export function SeatsTile() {
   const { t, facts } = useWords();
   const legs = useTrip().legs.filter((leg) => leg.has_seat_map);
   const open = useOpenLegs(legs, seatsCloseAt).length > 0;
-  const leg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
+  const leg = useCurrentLeg(legs);
   if (!leg) return null;
 
   const codes = leg.seats.map(({ code }) => code).join(', ');

@@ -5,11 +5,10 @@ import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
 import { haptics } from '../../utils/haptics';
 import { Button, IconButton } from '../Button';
-import { Card } from '../Card';
 import { Column, Row } from '../Layout';
-import { Picture } from '../Picture';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
+import { GoodsCardLayout } from './GoodsCardLayout';
 
 /**
  * A product and its `qty` in the cart. `vertical` is the two-column grid's layout. `isCartLine` shows
@@ -29,65 +28,57 @@ export function GoodsCard({ product, vertical, isCartLine, disabled, onChange })
   }
 
   return (
-    <Card flush style={vertical ? styles.vertical : styles.horizontal}>
-      <Picture url={product.image_url} style={vertical ? styles.above : styles.beside} />
-      <Column gap="sm" style={styles.body}>
-        <Column gap="none" style={styles.texts}>
-          <Text variant="strong">{name}</Text>
-          <Text variant="small" color="muted">
-            {facts(
-              t(`taxFree.categories.${product.category}`),
-              volume_ml && volume,
-              alcohol_percent && `${decimal(alcohol_percent)} %`,
-            )}
-          </Text>
-        </Column>
-        <Row spread wrap gap="none">
-          <Text variant="heading" color="navy">
-            {money(isCartLine ? qty * product.price : product.price)}
-          </Text>
-          {isCartLine && (
-            <IconButton
-              icon="trash-can-outline"
-              variant="quiet"
-              color="muted"
-              label={t('taxFree.remove', { name })}
-              onPress={() => onChange(id, 0)}
-              style={styles.remove}
-            />
+    <GoodsCardLayout vertical={vertical} imageUrl={product.image_url}>
+      <Column gap="none" style={styles.texts}>
+        <Text variant="strong">{name}</Text>
+        <Text variant="small" color="muted">
+          {facts(
+            t(`taxFree.categories.${product.category}`),
+            volume_ml && volume,
+            alcohol_percent && `${decimal(alcohol_percent)} %`,
           )}
-        </Row>
-        {qty > 0 ? (
-          <Stepper
-            spread={vertical}
-            label={name}
-            value={qty}
-            max={MAX_LINE_QUANTITY}
-            disabled={disabled}
-            onChange={(quantity) => onChange(id, quantity)}
-          />
-        ) : (
-          <Button
-            compact
-            variant="tinted"
-            icon="cart-plus"
-            label={t('taxFree.add')}
-            aria-label={t('taxFree.addNamed', { name })}
-            disabled={disabled}
-            onPress={addToCart}
+        </Text>
+      </Column>
+      <Row spread wrap gap="none">
+        <Text variant="heading" color="navy">
+          {money(isCartLine ? qty * product.price : product.price)}
+        </Text>
+        {isCartLine && (
+          <IconButton
+            icon="trash-can-outline"
+            variant="quiet"
+            color="muted"
+            label={t('taxFree.remove', { name })}
+            onPress={() => onChange(id, 0)}
+            style={styles.remove}
           />
         )}
-      </Column>
-    </Card>
+      </Row>
+      {qty > 0 ? (
+        <Stepper
+          spread={vertical}
+          label={name}
+          value={qty}
+          max={MAX_LINE_QUANTITY}
+          disabled={disabled}
+          onChange={(quantity) => onChange(id, quantity)}
+        />
+      ) : (
+        <Button
+          compact
+          variant="tinted"
+          icon="cart-plus"
+          label={t('taxFree.add')}
+          aria-label={t('taxFree.addNamed', { name })}
+          disabled={disabled}
+          onPress={addToCart}
+        />
+      )}
+    </GoodsCardLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  vertical: { width: '48%' },
-  horizontal: { flexDirection: 'row' },
-  above: { aspectRatio: 1 },
-  beside: { width: 116 },
-  body: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   texts: { flexGrow: 1 },
   remove: { marginVertical: -spacing.sm },
 });

@@ -11,9 +11,9 @@ import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { Loaded } from '../Loaded';
 import { screenContent } from '../Screen';
-import { Skeleton } from '../Skeleton';
 import { AlcoholRequest } from './AlcoholRequest';
 import { GoodsCard } from './GoodsCard';
+import { GoodsSkeleton } from './GoodsSkeleton';
 import { QuotaMeter } from './QuotaMeter';
 
 const MIN_TWO_COLUMN_WIDTH = 360;
@@ -82,7 +82,7 @@ export function GoodsList({ cart, children }) {
       initialNumToRender={6}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Loaded query={catalogue} skeleton={<Skeleton picture={120} />}>
+        <Loaded query={catalogue} skeleton={<GoodsSkeleton vertical={hasTwoColumns} />}>
           {renderEmptyState}
         </Loaded>
       }

@@ -2,12 +2,13 @@ import { FlatList } from 'react-native';
 
 import { useTask } from '../../hooks/useTask';
 import { useWords } from '../../hooks/useWords';
+import { flattenPages } from '../../utils/pages';
 import { ErrorState } from '../EmptyState';
 import { Column } from '../Layout';
 import { Loaded } from '../Loaded';
 import { screenContent } from '../Screen';
 import { Skeleton } from '../Skeleton';
-import { RetryNotice } from '../trip/RetryNotice';
+import { RetryNotice } from '../RetryNotice';
 
 function ListEnd({ query }) {
   if (query.isFetchingNextPage) return <Skeleton cards={1} />;
@@ -25,7 +26,7 @@ export function TipList({ query, header, empty, renderTip }) {
   return (
     <FlatList
       tabIndex={0}
-      data={query.currentData?.pages.flatMap((page) => page.items) ?? []}
+      data={flattenPages(query.currentData)}
       renderItem={({ item }) => renderTip(item)}
       refreshing={refresh.busy}
       onRefresh={refresh.run}

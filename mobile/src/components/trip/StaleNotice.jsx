@@ -2,7 +2,7 @@ import { usePocket } from '../../hooks/usePocket';
 import { useTask } from '../../hooks/useTask';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
-import { RetryNotice } from './RetryNotice';
+import { RetryNotice } from '../RetryNotice';
 
 /** Shown when the last refresh of the stored `part` ('trip' or 'weather') failed. */
 export function StaleNotice({ part = 'trip', style }) {

@@ -7,16 +7,19 @@ import { Icon, IconTile } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
-const LARGE_TEXT = 1.3;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+/** A card in My Trip's grid, which has one column at large font scales and otherwise two. */
+export function TileCard(props) {
+  const { fontScale } = useWindowDimensions();
+  const isFullWidth = fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  return <Card gap="sm" style={[styles.tile, isFullWidth && styles.fullWidth]} {...props} />;
+}
 
 /** One of My Trip's cards, showing its live `fact`. A `flag` tone makes the fact stand out. */
 export function TripTile({ icon, tone, title, fact, flag, href }) {
-  const { fontScale } = useWindowDimensions();
   return (
-    <Card
-      gap="sm"
-      onPress={() => router.navigate(href)}
-      style={[styles.tile, fontScale > LARGE_TEXT && styles.alone]}>
+    <TileCard onPress={() => router.navigate(href)}>
       <Row spread>
         <IconTile name={icon} tone={flag ?? tone} />
         <Icon name="chevron-right" color="outline" />
@@ -27,11 +30,11 @@ export function TripTile({ icon, tone, title, fact, flag, href }) {
           {fact}
         </Text>
       </Column>
-    </Card>
+    </TileCard>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.lg },
-  alone: { flexBasis: '100%' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -7,7 +7,6 @@ import { Icon } from '../Icon';
 import { Column, Divider, Row } from '../Layout';
 import { LinkRow } from '../LinkRow';
 import { Pill } from '../Pill';
-import { formatRelativeDay } from '../plan/formatRelativeDay';
 import { Text } from '../Text';
 import { describeDay } from './describeDay';
 import { WEATHER_LOOKS } from './symbols';
@@ -69,9 +68,9 @@ function DayRow({ day, title }) {
 }
 
 export function Forecast({ days: [firstDay, ...laterDays] }) {
-  const { t, date } = useWords();
+  const { t, date, formatRelativeDay } = useWords();
   const today = useDestinationToday();
-  const formatDay = (day, style) => formatRelativeDay(day.date, today, t) ?? date(day.date, style);
+  const formatDay = (day, style) => formatRelativeDay(day.date, today) ?? date(day.date, style);
 
   return (
     <>

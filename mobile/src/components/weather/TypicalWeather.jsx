@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 1,
   },
-  bars: { alignSelf: 'stretch', justifyContent: 'center', gap: 1, height: BAR_HEIGHT.most },
+  bars: { alignSelf: 'stretch', justifyContent: 'center', columnGap: 1, height: BAR_HEIGHT.most },
   figure: { minWidth: spacing.xxxl },
   bar: { width: '28%', borderRadius: radii.pill },
 });

@@ -14,19 +14,15 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { RetryNotice } from '../../components/trip/RetryNotice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { useNow } from '../../hooks/useNow';
 import { useRemotePages } from '../../hooks/useRemote';
 import { useTask } from '../../hooks/useTask';
 import { useWords } from '../../hooks/useWords';
 import { spacing } from '../../theme';
+import { flattenPages } from '../../utils/pages';
 
 const PHASES = ['during', 'before', 'after'];
-
-// A thread that moved between two pages' fetches is in both.
-const threadsIn = (pages = []) => [
-  ...new Map(pages.flatMap(({ items }) => items).map((thread) => [thread.id, thread])).values(),
-];
 
 function PhaseHeading({ phase }) {
   const { t } = useWords();
@@ -42,7 +38,7 @@ export default function InboxScreen() {
   const [status, setStatus] = useState('open');
   const query = useRemotePages(chatRequests.threads(status));
   const refresh = useTask(query.refetch);
-  const threads = threadsIn(query.currentData?.pages);
+  const threads = flattenPages(query.currentData);
   const now = useNow(threads.flatMap(({ booking }) => [booking.starts_at, booking.ends_at]));
 
   const byPhase = PHASES.map((key) => ({

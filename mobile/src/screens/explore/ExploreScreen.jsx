@@ -62,6 +62,7 @@ export default function ExploreScreen() {
       )}
       <Overlap>
         <SearchCard wish={wish} onChange={updateSearch} onFocus={() => applySearch(wish)} />
+        {!hasFailed && <TypeChips wish={wish} onChange={updateSearch} />}
         {!activeSearch && (
           <>
             <ResumeBooking />
@@ -73,7 +74,6 @@ export default function ExploreScreen() {
             {!hasFailed && <Section title={t('explore.recommended')} />}
           </>
         )}
-        {!hasFailed && <TypeChips wish={wish} onChange={updateSearch} />}
       </Overlap>
     </>
   );

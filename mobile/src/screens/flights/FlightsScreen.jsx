@@ -1,10 +1,8 @@
-import { currentLeg } from '@solferd/rules/flights.js';
-
 import { LegCard } from '../../components/flights/LegCard';
 import { Screen } from '../../components/Screen';
 import { AskGuideState } from '../../components/chat/AskGuideState';
 import { StaleNotice } from '../../components/trip/StaleNotice';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentLeg } from '../../hooks/useCurrentLeg';
 import { useTrip } from '../../hooks/usePocket';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
@@ -13,7 +11,7 @@ export default function FlightsScreen() {
   const { t } = useWords();
   const { legs } = useTrip();
   // Once the outbound flight has landed, the return comes first.
-  const topLeg = currentLeg(legs, useNow(legs.map(({ latest_arr }) => latest_arr)));
+  const topLeg = useCurrentLeg(legs);
   const otherLegs = legs.filter((leg) => leg !== topLeg);
 
   return (

@@ -1,3 +1,5 @@
+import { formatPhoneNumber } from '@solferd/rules/contact.js';
+
 import { Card } from '../../components/Card';
 import { HotelLife } from '../../components/hotel/HotelLife';
 import { StayCard } from '../../components/hotel/StayCard';
@@ -27,7 +29,11 @@ function HotelContent({ hotel, roomType }) {
         <PlaceMap title={hotel.name} address={hotel.address} lat={hotel.lat} lng={hotel.lng} />
         {hotel.phone && (
           <Card>
-            <CallRow number={hotel.phone} title={t('hotel.call')} detail={hotel.phone} />
+            <CallRow
+              number={hotel.phone}
+              title={t('hotel.call')}
+              detail={formatPhoneNumber(hotel.phone)}
+            />
           </Card>
         )}
       </Section>

@@ -7,6 +7,7 @@ import { PriceBar, PriceBox } from '../../components/Price';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { GoodsCard } from '../../components/taxFree/GoodsCard';
+import { GoodsSkeleton } from '../../components/taxFree/GoodsSkeleton';
 import { NeedsFlight } from '../../components/taxFree/NeedsFlight';
 import { toPriceLine } from '../../components/taxFree/priceLine';
 import { QuotaMeter } from '../../components/taxFree/QuotaMeter';
@@ -54,7 +55,7 @@ function Cart() {
           </>
         )
       }>
-      <Loaded query={cart.catalogue}>
+      <Loaded query={cart.catalogue} skeleton={<GoodsSkeleton />}>
         {() =>
           lines.length === 0 ? (
             <ShopInvitation icon="cart-outline" title={t('taxFree.emptyCart')} />

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useOnline } from '../../hooks/useOnline';
-import { useWords } from '../../hooks/useWords';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { useOnline } from '../hooks/useOnline';
+import { useWords } from '../hooks/useWords';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 /** Reports a failed refresh of cached content. Hidden offline, where the banner reports it. */
 export function RetryNotice({ message, busy, onRetry, style }) {

@@ -2,7 +2,7 @@ import { msUntilNextMinute } from '@solferd/rules/countdown.js';
 import { MINUTE } from '@solferd/rules/dates.js';
 import { replyClock } from '@solferd/rules/replyClock.js';
 
-import { useClock } from '../../hooks/useNow';
+import { useClock } from './useNow';
 
 /** The thread's `replyClock` plus its elapsed `minutes`, or null. Updates once a minute. */
 export function useReplyClock(thread, booking) {

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useAccount } from '../../hooks/useAccount';
-import { threadRead, threadWanted } from '../../store/chat/slice';
-import { forAccount } from '../../store/pocket';
+import { useAccount } from './useAccount';
+import { threadRead, threadWanted } from '../store/chat/slice';
+import { forAccount } from '../store/pocket';
 
 /**
  * Fetches thread `key` on focus, and marks it read up to `latestNumber` while it is visible.
