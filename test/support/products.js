@@ -26,7 +26,7 @@ const NAMES = {
  */
 export async function makeProduct(
   server,
-  { type = 'package', inDays = 90, places = 40, doubles = 10 } = {},
+  { type = 'package', name = NAMES[type], inDays = 90, places = 40, doubles = 10 } = {},
 ) {
   const ref = randomUUID();
   const date = addDays(todayAtHome(server.context), inDays);
@@ -59,7 +59,7 @@ export async function makeProduct(
       type,
       destination: 'gran-canaria',
       hotel: type === 'package' || type === 'hotel' ? 'gran-canaria-1' : null,
-      name_nb: NAMES[type],
+      name_nb: name,
       facts_nb: 'Sol hele året',
       facts_en: 'Sun all year',
       rating: 3.9,

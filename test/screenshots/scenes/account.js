@@ -46,6 +46,12 @@ export const scenes = {
     await shows(stage.app, 'profile.addBooking');
   },
 
+  async 'profile-guide'({ app, server }) {
+    await app.signInAsGuide(await server.makeGuide());
+    await app.tab(app.t('tabs.profile')).click();
+    await shows(app, 'profile.roles.guide');
+  },
+
   async 'profile-sign-out'(stage) {
     await signedIn(stage);
     await stage.app.tab(stage.app.t('tabs.profile')).click();

@@ -34,6 +34,12 @@ export const scenes = {
   'wizard-contact': wizardAt('contact'),
   'wizard-summary': wizardAt('summary'),
 
+  async 'wizard-resume'(stage) {
+    await wizardAt('travellers')(stage);
+    await stage.app.open('/explore');
+    await stage.app.button(stage.app.t('booking.resume')).scrollIntoViewIfNeeded();
+  },
+
   async 'wizard-group'(stage) {
     await openWizard(stage);
     const wizard = wizardIn(stage.app);
@@ -70,6 +76,12 @@ export const scenes = {
     await signedIn(stage, { departs_in_min: 100 * DAY_IN_MINUTES, outstanding: 1_000_000 });
     await openTile(stage.app, 'payment.status');
     await shows(stage.app, 'payment.receipts');
+  },
+
+  async 'payment-receipt'(stage) {
+    await scenes['payment-status'](stage);
+    await openTile(stage.app, 'payment.purposes.trip');
+    await shows(stage.app, 'payment.reference');
   },
 
   async 'payment-status-empty-offline'(stage) {

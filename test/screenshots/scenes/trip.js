@@ -31,18 +31,6 @@ async function weather(stage) {
   await openTile(stage.app, 'weather.title');
 }
 
-/** Signs in without waiting for My Trip's content, which `app.signIn` does. */
-async function submitSignIn({ app, server }) {
-  const { booking_number, contact_email } = await server.makeBooking();
-  await app.open('/sign-in');
-  await app.field(app.t('signIn.bookingNumber')).fill(booking_number);
-  await app.field(app.t('signIn.contact')).fill(contact_email);
-  await app.button(app.t('signIn.sendCode')).click();
-  await app.field(app.t('signIn.code')).waitFor();
-  await app.field(app.t('signIn.code')).fill(server.codeSentTo(contact_email));
-  await app.page.waitForURL('/trip');
-}
-
 export const scenes = {
   trip: (stage) =>
     signedIn(stage, { departs_in_min: 72 * DAY_IN_MINUTES + 125, outstanding: 1_000_000 }),
@@ -64,13 +52,13 @@ export const scenes = {
 
   async 'trip-loading'(stage) {
     await stall(stage, '/trip');
-    await submitSignIn(stage);
+    await stage.app.submitSignIn(await stage.server.makeBooking());
     await stage.app.role('progressbar').waitFor();
   },
 
   async 'trip-error'(stage) {
     await breakDown(stage, '/trip');
-    await submitSignIn(stage);
+    await stage.app.submitSignIn(await stage.server.makeBooking());
     await shows(stage.app, 'common.notLoaded');
   },
 
