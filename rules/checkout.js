@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { email, phone } from './contact.js';
-import { amount, date, hasUniqueValues, id, text } from './fields.js';
+import { amount, date, createUniquenessCheck, id, text } from './fields.js';
 import { MAX_NAME_LENGTH, MAX_PARTY } from './limits.js';
 
 export const travellerDetails = z.object({
@@ -19,7 +19,7 @@ export const checkoutRequest = z.object({
   rooms: z
     .array(z.object({ room_id: id, count: z.int().min(1).max(100) }))
     .max(MAX_PARTY)
-    .refine(hasUniqueValues('room_id'), 'repeated')
+    .refine(createUniquenessCheck('room_id'), 'repeated')
     .default([]),
   ...contactDetails.shape,
   total: amount,

@@ -1,7 +1,7 @@
 // The fields that each extra adds to a payment.
 import { z } from 'zod';
 
-import { date, hasUniqueValues, id, text } from './fields.js';
+import { date, createUniquenessCheck, id, text } from './fields.js';
 import { MAX_LINE_QUANTITY, MAX_PARTY } from './limits.js';
 
 const MAX_ORDER_LINES = 200;
@@ -16,8 +16,8 @@ export const seatOrder = {
     .array(z.object({ code: seatCode, traveller_id: id }))
     .min(1)
     .max(MAX_PARTY)
-    .refine(hasUniqueValues('code'), 'repeated')
-    .refine(hasUniqueValues('traveller_id'), 'repeated'),
+    .refine(createUniquenessCheck('code'), 'repeated')
+    .refine(createUniquenessCheck('traveller_id'), 'repeated'),
 };
 
 export const excursionOrder = {
@@ -32,6 +32,6 @@ export const taxFreeOrder = {
     .array(z.object({ product_id: id, qty: z.int().min(1).max(MAX_LINE_QUANTITY) }))
     .min(1)
     .max(MAX_ORDER_LINES)
-    .refine(hasUniqueValues('product_id'), 'repeated'),
+    .refine(createUniquenessCheck('product_id'), 'repeated'),
   alcohol_for: id.optional(),
 };

@@ -30,5 +30,5 @@ export const date = z.iso
 export const amount = z.int().min(0).max(MAX_AMOUNT);
 
 /** Returns an array refinement that fails if two items have the same value in `field`. */
-export const hasUniqueValues = (field) => (items) =>
+export const createUniquenessCheck = (field) => (items) =>
   new Set(items.map((item) => item[field])).size === items.length;

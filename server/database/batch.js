@@ -3,7 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 
 const LOADER_OPTIONS = {
   cache: false,
-  // Runs after the event loop has read every waiting request, so a lone call is not delayed.
+  // Runs after the event loop has read every waiting request, so a single call is not delayed.
   batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
   // Smaller batches run in parallel, on several connections.
   maxBatchSize: 16,
@@ -15,14 +15,13 @@ const LOADER_OPTIONS = {
  * `expression` reads them as `input.id`. Validate them first: one bad value fails its whole batch.
  */
 export function createBatchedQuery(inputColumns, expression) {
-  const { text } = sql`
-    select ${expression} as value
-    from rows from (json_to_recordset($1) as (${raw(inputColumns)})) with ordinality input
-    order by ordinality`;
   const loadersByDatabase = new WeakMap();
 
   async function runBatch(db, inputs) {
-    const rows = await db.all({ text, values: [JSON.stringify(inputs)] });
+    const inputRows = sql`json_to_recordset(${JSON.stringify(inputs)}) as (${raw(inputColumns)})`;
+    const rows = await db.all(sql`
+      select ${expression} as value
+      from rows from (${inputRows}) with ordinality input order by ordinality`);
     return rows.map((row) => row.value);
   }
 

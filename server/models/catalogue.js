@@ -1,5 +1,5 @@
 import { USUAL_PARTY } from '@solferd/rules/search.js';
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
 import { createBatchedQuery } from '../database/batch.js';
 import { asArray, asObject, inLanguage, toJsonText } from './fragments.js';
@@ -11,7 +11,7 @@ const productDestination = sql`
   from destinations where id = p.destination_id`;
 
 const lowestPrice = sql`
-  select min(prices[${raw(String(USUAL_PARTY))}]) from offers
+  select min(prices[${USUAL_PARTY}]) from offers
   where product_id = p.id and date > input.today`;
 
 export const findProductJson = createBatchedQuery(

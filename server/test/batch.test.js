@@ -23,6 +23,12 @@ test('each concurrent call gets the value for its own input', async () => {
   assert.deepEqual(zones, ['Europe/Oslo', null, 'Atlantic/Canary', 'Europe/Oslo']);
 });
 
+test('an expression can bind its own parameters', async () => {
+  const addSuffix = createBatchedQuery('word text', sql`input.word || ${'ferd'}`);
+
+  assert.equal(await addSuffix(server.context.db, { word: 'Sol' }), 'Solferd');
+});
+
 test('concurrent calls share one statement', async (t) => {
   const db = { all: t.mock.fn(server.context.db.all) };
 

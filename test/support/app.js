@@ -60,6 +60,15 @@ export async function attachApp(context, server) {
     await enterCode(contact_email, '/trip');
   }
 
+  /** Fills in Payment with one of the stand-in's cards, and presses its button. */
+  async function pay(cardName, clickOptions) {
+    const { number, expiry, cvc } = testCard(cardName);
+    await field(t('payment.cardNumber')).fill(number);
+    await field(t('payment.expiry')).fill(expiry);
+    await field(t('payment.cvc')).fill(cvc);
+    await page.getByRole('button').last().click(clickOptions);
+  }
+
   return {
     page,
     complaints,
@@ -73,6 +82,7 @@ export async function attachApp(context, server) {
     open: (path = '/') => page.goto(path),
     dropSockets,
     submitSignIn,
+    pay,
 
     async signIn(booking) {
       await submitSignIn(booking);
@@ -85,19 +95,10 @@ export async function attachApp(context, server) {
       await enterCode(email, '/inbox');
     },
 
-    /** Fills in Payment with one of the stand-in's cards, and presses its button. */
-    async pay(cardName, clickOptions) {
-      const { number, expiry, cvc } = testCard(cardName);
-      await field(t('payment.cardNumber')).fill(number);
-      await field(t('payment.expiry')).fill(expiry);
-      await field(t('payment.cvc')).fill(cvc);
-      await page.getByRole('button').last().click(clickOptions);
-    },
-
     /** Goes from an extra's screen through Payment and its confirmation. */
     async completePurchase() {
       await button(t('common.toPayment')).click();
-      await this.pay();
+      await pay();
       await button(t('common.done')).click();
     },
 

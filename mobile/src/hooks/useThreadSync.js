@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useAccount } from './useAccount';
-import { threadRead, threadWanted } from '../store/chat/slice';
+import { threadRead, threadRequested } from '../store/chat/slice';
 import { forAccount } from '../store/pocket';
+import { useAccount } from './useAccount';
 
 /**
  * Fetches thread `key` on focus, and marks it read up to `latestNumber` while it is visible.
@@ -17,7 +17,7 @@ export function useThreadSync(key, latestNumber) {
   const foreground = useSelector((state) => state.connection.foreground);
 
   useEffect(() => {
-    if (focused) dispatch(forAccount(id, threadWanted({ key })));
+    if (focused) dispatch(forAccount(id, threadRequested({ key })));
   }, [dispatch, id, key, focused]);
 
   useEffect(() => {
@@ -25,5 +25,5 @@ export function useThreadSync(key, latestNumber) {
       dispatch(forAccount(id, threadRead({ key, seen: latestNumber })));
   }, [dispatch, id, key, focused, foreground, latestNumber]);
 
-  return () => dispatch(forAccount(id, threadWanted({ key })));
+  return () => dispatch(forAccount(id, threadRequested({ key })));
 }

@@ -12,37 +12,46 @@ import { tagOf, typoPatterns, wordsOf } from './words.js';
 const EMPTY_PAGE = { items: [], next_cursor: null };
 const MAX_QUERY_WORDS = 8;
 const TYPE_TAGS = PRODUCT_TYPES.map(tagOf);
-// With fewer letters than these, too much is one typo away.
-const LETTERS_TO_MEND = { word: 3, beginning: 5 };
+// Shorter input is within one typo of too many words.
+const MIN_WORD_LENGTH_TO_CORRECT = 3;
+const MIN_PREFIX_LENGTH_TO_CORRECT = 5;
 
-/** The words that are one typo away, or failing that, those whose beginning is. */
-async function mend(db, typed) {
-  const tooShort = typed.length < LETTERS_TO_MEND.word;
-  const near = tooShort ? [] : await findWordsLike(db, typed, typoPatterns(typed));
-  const whole = near.filter((word) => word.whole);
-  const words = whole.length > 0 || typed.length < LETTERS_TO_MEND.beginning ? whole : near;
+/** Matches the words within one typo of `typedWord`, or else those with a prefix that is. */
+async function correctTypo(db, typedWord) {
+  if (typedWord.length < MIN_WORD_LENGTH_TO_CORRECT) return { count: 0 };
+  const candidates = await findWordsLike(db, typedWord, typoPatterns(typedWord));
+  const wholeWords = candidates.filter((candidate) => candidate.whole);
+  const allowsPrefixes =
+    wholeWords.length === 0 && typedWord.length >= MIN_PREFIX_LENGTH_TO_CORRECT;
+  const matches = allowsPrefixes ? candidates : wholeWords;
   return {
-    query: `(${words.map(({ word }) => word).join(' | ')})`,
-    count: sum(words.map((word) => word.entry_count)),
+    query: `(${matches.map((match) => match.word).join(' | ')})`,
+    count: sum(matches.map((match) => match.entry_count)),
   };
 }
 
-/** The words as a tsquery, and whether few products have them all. Nothing if one is unknown. */
-async function lookUp(db, words) {
+/** Returns the tsquery for `words` and whether it `isSelective`, or undefined if a word is unknown. */
+async function resolveWords(db, words) {
   const counts = await Promise.all(
     [...words, ...TYPE_TAGS].map((prefix) => countEntriesWithPrefix(db, { prefix })),
   );
-  const total = sum(counts.slice(words.length));
+  const productCount = sum(counts.slice(words.length));
   const terms = await Promise.all(
-    words.map((word, at) =>
-      counts[at] > 0 ? { query: `${word}:*`, count: counts[at] } : mend(db, word),
+    words.map((word, index) =>
+      counts[index] > 0 ? { query: `${word}:*`, count: counts[index] } : correctTypo(db, word),
     ),
   );
-  const expected = terms.reduce((left, { count }) => (left * count) / total, total);
-  if (!expected) return undefined;
-  // Fetching them all reads `expected` entries; walking in order reads this many for a page.
-  const walked = (PAGE_SIZE * total) / expected;
-  return { query: terms.map(({ query }) => query).join(' & '), few: expected < walked };
+  const estimatedMatchCount = terms.reduce(
+    (estimate, { count }) => (estimate * count) / productCount,
+    productCount,
+  );
+  if (!estimatedMatchCount) return undefined;
+  // The word index reads every match. A scan in sort order reads this many entries to fill a page.
+  const orderedScanCount = (PAGE_SIZE * productCount) / estimatedMatchCount;
+  return {
+    query: terms.map((term) => term.query).join(' & '),
+    isSelective: estimatedMatchCount < orderedScanCount,
+  };
 }
 
 function parseCriteria(context, { from, to, travellers, type, cursor }) {
@@ -63,11 +72,11 @@ export async function search(context, { query, language }) {
   const queryWords = uniq(wordsOf(q)).slice(0, MAX_QUERY_WORDS);
   const tags = [destination, theme, type].filter(Boolean).map(tagOf);
   const hasWordFilter = queryWords.length > 0 || destination || theme;
-  const wordMatch = hasWordFilter ? await lookUp(db, [...queryWords, ...tags]) : {};
+  const wordMatch = hasWordFilter ? await resolveWords(db, [...queryWords, ...tags]) : {};
   if (!wordMatch) return EMPTY_PAGE;
 
   const drivingScan =
-    (wordMatch.few && 'words') ||
+    (wordMatch.isSelective && 'words') ||
     (offerCount < FEW_OFFERS && 'dates') ||
     (sort === 'price' && !hasWordFilter ? 'prices' : 'order');
   return findPageJson(db, { ...criteria, words: wordMatch.query }, { drivingScan, sort, language });

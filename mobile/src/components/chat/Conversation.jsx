@@ -4,16 +4,16 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { isFinal } from '../../api/client';
 import { useConversation } from '../../hooks/useConversation';
 import { usePocket } from '../../hooks/usePocket';
+import { useThreadSync } from '../../hooks/useThreadSync';
 import { useWords } from '../../hooks/useWords';
 import { selectMessages, selectUnsent } from '../../store/chat/slice';
 import { colors, spacing } from '../../theme';
 import { ErrorState } from '../EmptyState';
-import { Screen, screenContent } from '../Screen';
 import { RetryNotice } from '../RetryNotice';
+import { Screen, screenContent } from '../Screen';
 import { Composer } from './Composer';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageList } from './MessageList';
-import { useThreadSync } from '../../hooks/useThreadSync';
 
 /** On a small phone, the keyboard or large text would leave no room for the messages. */
 function Pinned({ children }) {

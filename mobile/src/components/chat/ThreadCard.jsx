@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { useReplyClock } from '../../hooks/useReplyClock';
 import { useWords } from '../../hooks/useWords';
 import { colors, spacing } from '../../theme';
 import { Card } from '../Card';
@@ -8,7 +9,6 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { LinkRow } from '../LinkRow';
 import { Text } from '../Text';
-import { useReplyClock } from '../../hooks/useReplyClock';
 import { WaitMarks } from './WaitMarks';
 
 export function ThreadCard({ thread }) {

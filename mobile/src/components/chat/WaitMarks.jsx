@@ -1,7 +1,7 @@
+import { useReplyClock } from '../../hooks/useReplyClock';
 import { useWords } from '../../hooks/useWords';
 import { Row } from '../Layout';
 import { Pill } from '../Pill';
-import { useReplyClock } from '../../hooks/useReplyClock';
 
 const STATUS_LOOKS = {
   open: { icon: 'chat-question-outline', tone: 'navy' },

@@ -1,7 +1,7 @@
 import { seatsCloseAt } from '@solferd/rules/cutoffs.js';
 
-import { useOpenLegs } from '../../hooks/useLegSale';
 import { useCurrentLeg } from '../../hooks/useCurrentLeg';
+import { useOpenLegs } from '../../hooks/useLegSale';
 import { useTrip } from '../../hooks/usePocket';
 import { useWords } from '../../hooks/useWords';
 import { TripTile } from '../trip/TripTile';

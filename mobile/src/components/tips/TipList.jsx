@@ -6,9 +6,9 @@ import { flattenPages } from '../../utils/pages';
 import { ErrorState } from '../EmptyState';
 import { Column } from '../Layout';
 import { Loaded } from '../Loaded';
+import { RetryNotice } from '../RetryNotice';
 import { screenContent } from '../Screen';
 import { Skeleton } from '../Skeleton';
-import { RetryNotice } from '../RetryNotice';
 
 function ListEnd({ query }) {
   if (query.isFetchingNextPage) return <Skeleton cards={1} />;

@@ -1,6 +1,6 @@
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { LegCard } from '../../components/flights/LegCard';
 import { Screen } from '../../components/Screen';
-import { AskGuideState } from '../../components/chat/AskGuideState';
 import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useCurrentLeg } from '../../hooks/useCurrentLeg';
 import { useTrip } from '../../hooks/usePocket';

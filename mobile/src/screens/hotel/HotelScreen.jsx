@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from '@solferd/rules/contact.js';
 
 import { Card } from '../../components/Card';
+import { AskGuideState } from '../../components/chat/AskGuideState';
 import { HotelLife } from '../../components/hotel/HotelLife';
 import { StayCard } from '../../components/hotel/StayCard';
 import { Column } from '../../components/Layout';
@@ -10,7 +11,6 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { CallRow } from '../../components/trip/CallRow';
-import { AskGuideState } from '../../components/chat/AskGuideState';
 import { StaleNotice } from '../../components/trip/StaleNotice';
 import { useTrip } from '../../hooks/usePocket';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
@@ -18,6 +18,7 @@ import { useWords } from '../../hooks/useWords';
 
 function HotelContent({ hotel, roomType }) {
   const { t } = useWords();
+  const phoneNumber = hotel.phone && formatPhoneNumber(hotel.phone);
   return (
     <Column gap="xxl">
       <StayCard hotel={hotel} roomType={roomType} />
@@ -27,13 +28,9 @@ function HotelContent({ hotel, roomType }) {
       <HotelLife hotel={hotel} actionFor={(activity) => <ActivityStar activity={activity} />} />
       <Section title={t('hotel.location')}>
         <PlaceMap title={hotel.name} address={hotel.address} lat={hotel.lat} lng={hotel.lng} />
-        {hotel.phone && (
+        {phoneNumber && (
           <Card>
-            <CallRow
-              number={hotel.phone}
-              title={t('hotel.call')}
-              detail={formatPhoneNumber(hotel.phone)}
-            />
+            <CallRow number={phoneNumber} title={t('hotel.call')} detail={phoneNumber} />
           </Card>
         )}
       </Section>

@@ -7,7 +7,7 @@ import { selectAccount } from '../accounts/slice';
 import { frameOf } from '../connection/slice';
 import { forAccount, refreshRequested, selectPocket } from '../pocket';
 import { EMPTY_POCKET } from '../pockets';
-import { selectGap, selectMessages, threadDropped, threadFailed, threadWanted } from './slice';
+import { selectGap, selectMessages, threadDropped, threadFailed, threadRequested } from './slice';
 import { fetchMessages, inboxOutdated, takeNews } from './thunks';
 
 const INBOX_PACE = 300;
@@ -26,10 +26,10 @@ const isGuide = (state, account) => selectAccount(state, account)?.role === 'gui
 const pocketOf = (state, account) => selectPocket(state, account) ?? EMPTY_POCKET;
 
 export function watchChat(listen) {
-  // Each account's latest `threadWanted`. A guide's phone follows only that thread.
-  const wishes = {};
+  // Each account's latest `threadRequested`. A guide's phone follows only that thread.
+  const latestRequests = {};
   const followedBy = (state, account) =>
-    isGuide(state, account) ? wishes[account]?.payload.key : OWN_THREAD;
+    isGuide(state, account) ? latestRequests[account]?.payload.key : OWN_THREAD;
 
   let inboxTimer;
   function renewInbox(dispatch) {
@@ -40,15 +40,15 @@ export function watchChat(listen) {
   }
 
   listen({
-    actionCreator: threadWanted,
-    async effect(wish, { dispatch, getState }) {
-      const { key } = wish.payload;
-      const { account } = wish.meta;
-      wishes[account] = wish;
+    actionCreator: threadRequested,
+    async effect(request, { dispatch, getState }) {
+      const { key } = request.payload;
+      const { account } = request.meta;
+      latestRequests[account] = request;
       const asked = new Set();
       let after = selectMessages(pocketOf(getState(), account), key)[0]?.number;
       try {
-        while (after !== null && !asked.has(after) && wishes[account] === wish) {
+        while (after !== null && !asked.has(after) && latestRequests[account] === request) {
           asked.add(after);
           await dispatch(fetchMessages(key, after, account));
           after = selectGap(pocketOf(getState(), account), key);
@@ -56,7 +56,8 @@ export function watchChat(listen) {
       } catch (error) {
         const problem = problemOf(error);
         if (problem.code === 'not_found') dispatch(forAccount(account, threadDropped({ key })));
-        if (wishes[account] === wish) dispatch(forAccount(account, threadFailed({ key, problem })));
+        if (latestRequests[account] === request)
+          dispatch(forAccount(account, threadFailed({ key, problem })));
       }
     },
   });
@@ -65,7 +66,7 @@ export function watchChat(listen) {
     actionCreator: refreshRequested,
     effect({ meta: { account } }, { dispatch, getState }) {
       const key = followedBy(getState(), account);
-      if (key) dispatch(forAccount(account, threadWanted({ key })));
+      if (key) dispatch(forAccount(account, threadRequested({ key })));
       if (isGuide(getState(), account)) renewInbox(dispatch);
     },
   });
@@ -78,7 +79,7 @@ export function watchChat(listen) {
       if (key !== OWN_THREAD && key !== news.thread.id) return;
       dispatch(takeNews(key, news, account));
       if (selectGap(pocketOf(getState(), account), key) !== null)
-        dispatch(forAccount(account, threadWanted({ key })));
+        dispatch(forAccount(account, threadRequested({ key })));
     },
   });
 }

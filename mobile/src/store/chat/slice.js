@@ -16,7 +16,7 @@ export const threadsSlice = createSlice({
   name: 'threads',
   initialState: {},
   reducers: {
-    threadWanted: changing(() => ({ problem: null })),
+    threadRequested: changing(() => ({ problem: null })),
     threadReceived: changing(({ thread }, before) => ({
       loaded: true,
       thread: thread?.revision > (before.thread?.revision ?? 0) ? thread : before.thread,
@@ -31,7 +31,7 @@ export const threadsSlice = createSlice({
 });
 
 export const {
-  threadWanted,
+  threadRequested,
   threadReceived,
   threadFailed,
   threadDropped,

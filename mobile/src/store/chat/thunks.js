@@ -9,7 +9,7 @@ import { frameOf } from '../connection/slice';
 import { forAccount, selectPocket } from '../pocket';
 import { entryMarked } from '../queue/slice';
 import { outdated } from '../remote';
-import { threadDropped, threadReceived, threadWanted } from './slice';
+import { threadDropped, threadReceived, threadRequested } from './slice';
 
 const RECEIPT_WITHIN = 8000;
 
@@ -30,7 +30,7 @@ export const takeNews =
     dispatch(
       forAccount(
         account,
-        isSameThread ? threadReceived({ key, thread, items }) : threadWanted({ key }),
+        isSameThread ? threadReceived({ key, thread, items }) : threadRequested({ key }),
       ),
     );
   };
@@ -95,7 +95,7 @@ export const closeThread = (key, seen_number, account) => async (dispatch) => {
   try {
     await dispatch(call(chatRequests.close(key, { seen_number }), account));
   } finally {
-    dispatch(forAccount(account, threadWanted({ key })));
+    dispatch(forAccount(account, threadRequested({ key })));
     dispatch(inboxOutdated());
   }
 };
