@@ -5,7 +5,7 @@ export const PRODUCT_TYPES = ['package', 'hotel', 'flight', 'cruise'];
 export const outstandingAmount = (booking) =>
   booking.cancelled ? 0 : Math.max(0, booking.total_amount - booking.paid_amount);
 
-/** `ends_at` is the midnight that ends `end_date` at the destination. */
+/** `ends_at` is the midnight that ends `end_date` at the destination, or the landing if later. */
 export function bookingStatus(booking, now) {
   if (booking.cancelled) return 'cancelled';
   if (msOf(now) >= msOf(booking.ends_at)) return 'completed';

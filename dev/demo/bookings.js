@@ -87,7 +87,7 @@ async function seedBooking(context, demo, place) {
     room_type_en: room[1],
     start_date,
     start_time: START_TIMES[type],
-    end_date: home ? dayAt(place, home.scheduled_arr) : addDays(start_date, demo.nights),
+    end_date: home ? dayAt(place.homes[0], home.scheduled_arr) : addDays(start_date, demo.nights),
     out_flight: out?.ref,
     home_flight: home?.ref,
     total_amount: demo.kroner * 100,

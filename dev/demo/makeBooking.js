@@ -45,8 +45,9 @@ async function flightsOf({ db }, number) {
 const datesOf = ({ db }, flights, destination) =>
   db.one(sql`
     select min(f.scheduled_dep at time zone d.time_zone)::date as start_date,
-      max(f.scheduled_arr at time zone d.time_zone)::date as end_date
-    from flights f, destinations d where f.ref = any(${flights}) and d.ref = ${destination}`);
+      max(f.scheduled_arr at time zone a.time_zone)::date as end_date
+    from flights f join airports a on a.iata = f.to_iata, destinations d
+    where f.ref = any(${flights}) and d.ref = ${destination}`);
 
 /** Imports a booking with its travellers, and a payment of all that isn't `outstanding`. */
 export async function importBooking(context, { travellers, outstanding, ...columns }) {

@@ -41,25 +41,33 @@ export async function touchBookings(db, ids) {
 export const touchContent = (db) =>
   db.run(sql`update content_revision set revision = revision + 1`);
 
-/** Sets the times that follow from a booking's dates, its destination's zone and its flights. */
+/**
+ * Sets the times that follow from a booking's dates, its destination's zone and its flights.
+ * The return flight's arrival date is local to its arrival airport, and can move `end_date`.
+ */
 export const retimeBookings = (db, ids) =>
   db.run(sql`
     update bookings b set (departure_at, end_date, starts_at, ends_at) = (
-      select leaves, last_day,
-        least(leaves, b.start_date::timestamp at time zone d.time_zone),
-        (last_day + 1 + case when is_home_cancelled then ${CANCELLED_RETURN_GRACE_DAYS} else 0 end)
-          ::timestamp at time zone d.time_zone
+      select departure_time, last_date,
+        least(departure_time, b.start_date::timestamp at time zone d.time_zone),
+        greatest(return_time, (last_date + 1 + grace_days)::timestamp at time zone d.time_zone)
       from destinations d
       left join hotels h on h.id = b.hotel_id,
       lateral (
-        select max(f.latest_dep) filter (where l.direction = 'out') as takes_off,
-          max(f.latest_arr) filter (where l.direction = 'home') as lands,
+        select max(f.latest_dep) filter (where l.direction = 'out') as takeoff_time,
+          max(f.latest_arr) filter (where l.direction = 'home') as return_time,
+          max(f.latest_arr at time zone a.time_zone) filter (where l.direction = 'home')::date
+            as return_date,
           bool_or(l.direction = 'home' and f.status = 'cancelled') as is_home_cancelled
-        from flight_legs l join flights f on f.id = l.flight_id where l.booking_id = b.id) air,
+        from flight_legs l
+        join flights f on f.id = l.flight_id
+        join airports a on a.iata = f.to_iata
+        where l.booking_id = b.id) flight_times,
       lateral (
-        select greatest(b.planned_end_date, (lands at time zone d.time_zone)::date) as last_day,
-          coalesce(takes_off,
+        select greatest(b.planned_end_date, return_date) as last_date,
+          case when is_home_cancelled then ${CANCELLED_RETURN_GRACE_DAYS} else 0 end as grace_days,
+          coalesce(takeoff_time,
             (b.start_date + coalesce(b.start_time, h.check_in, ${USUAL_START_TIME})::time)
-              at time zone d.time_zone) as leaves) times
+              at time zone d.time_zone) as departure_time) trip_times
       where d.id = b.destination_id)
     where b.id = any(${ids})`);

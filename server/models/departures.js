@@ -57,12 +57,13 @@ export function findDeparture(db, id, { today, now }) {
   return db.one(sql`
     select ${faresOfDeparture}, d.start_time, d.product_id, p.type, p.name, p.hotel_id,
       p.destination_id, place.name as destination_name,
-      greatest(d.date + d.nights, (home.scheduled_arr at time zone place.time_zone)::date) as end_date,
+      greatest(d.date + d.nights, (home.scheduled_arr at time zone a.time_zone)::date) as end_date,
       ${asArray(rooms)} as rooms, ${asArray(flights)} as flights
     from departures d
     join products p on p.id = d.product_id
     join destinations place on place.id = p.destination_id
     left join flights home on home.id = d.home_flight_id
+    left join airports a on a.iata = home.to_iata
     where d.id = ${id} and d.date > ${today} and ${isOnSale(now)}`);
 }
 

@@ -126,3 +126,23 @@ test('an unpaid booking lapses with its hold, and is deleted a day later', async
     0,
   );
 });
+
+test("a departure's end_date is the date of landing at the home airport", async () => {
+  const { departure, departure_id, date } = await makeProduct(server);
+  const lastDate = addDays(date, 7);
+  await server.import('flights', [
+    {
+      ref: departure.home_flight,
+      flight_no: 'SF 613',
+      from_iata: 'LPA',
+      to_iata: 'OSL',
+      scheduled_dep: `${lastDate}T18:00:00`,
+      scheduled_arr: `${addDays(lastDate, 1)}T00:30:00`,
+      updated_at: server.clock.now().toISOString(),
+    },
+  ]);
+
+  const { body } = await server.visitor.get(`/departures/${departure_id}`);
+
+  assert.equal(body.end_date, addDays(lastDate, 1));
+});

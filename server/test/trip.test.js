@@ -75,6 +75,31 @@ test('a delay out moves the departure, and a delay home past the last day moves 
   assert.equal(moved.end_date, addDays(trip.booking.end_date, 1));
 });
 
+test("a trip ends on the date of landing at home, also after the destination's midnight", async () => {
+  const landing = '2027-07-10T21:55:00.000Z';
+  await server.import('flights', [
+    {
+      ref: 'late-return',
+      flight_no: 'SF 203',
+      from_iata: 'CHQ',
+      to_iata: 'OSL',
+      scheduled_dep: '2027-07-10T20:55:00+03:00',
+      scheduled_arr: landing,
+      updated_at: '2027-01-05T09:30:00Z',
+    },
+  ]);
+
+  const { trip } = await server.traveller({
+    destination: 'crete',
+    out_flight: null,
+    home_flight: 'late-return',
+    start_date: '2027-07-03',
+    end_date: '2027-07-10',
+  });
+
+  assert.deepEqual([trip.booking.end_date, trip.booking.ends_at], ['2027-07-10', landing]);
+});
+
 test("a hotel stay begins at check-in and ends at midnight, on the destination's clocks", async () => {
   const stay = {
     type: 'hotel',
