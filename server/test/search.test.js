@@ -75,6 +75,18 @@ test('case 15: search forgives accents, case, one typo and the other language', 
     assert.deepEqual(await placesFor(typed), [name], typed);
 });
 
+test('generic words around a place are ignored', async () => {
+  for (const text of ['crete hotel', 'hotell på Kreta', 'ferie i Kreta'])
+    assert.deepEqual(await placesFor(text), ['Crete'], text);
+});
+
+test('a product type in the text filters by that type', async () => {
+  await importProduct(server, { ref: 'zuvo-hotel', name_nb: 'Zuvo' });
+  await importProduct(server, { ref: 'zuvo-flight', name_nb: 'Zuvo', type: 'flight' });
+
+  assert.deepEqual(await found({ q: 'fly til Zuvo' }, 'type'), ['flight']);
+});
+
 test('a place is found by its beginning, country, alias and other spellings', async () => {
   const cases = {
     mal: ['Mallorca', 'Málaga'],

@@ -2,15 +2,14 @@ import { PRODUCT_TYPES } from '@solferd/rules/booking.js';
 import { addDays } from '@solferd/rules/dates.js';
 import { sum } from '@solferd/rules/money.js';
 import { USUAL_PARTY } from '@solferd/rules/search.js';
-import { uniq } from 'es-toolkit';
 
 import { countOffers, FEW_OFFERS, findPageJson, PAGE_SIZE } from '../../models/search.js';
 import { countEntriesWithPrefix, findWordsLike } from '../../models/searchWords.js';
 import { todayAtHome } from '../../time.js';
-import { tagOf, typoPatterns, wordsOf } from './words.js';
+import { parseQueryText } from './query.js';
+import { tagOf, typoPatterns } from './words.js';
 
 const EMPTY_PAGE = { items: [], next_cursor: null };
-const MAX_QUERY_WORDS = 8;
 const TYPE_TAGS = PRODUCT_TYPES.map(tagOf);
 // Shorter input is within one typo of too many words.
 const MIN_WORD_LENGTH_TO_CORRECT = 3;
@@ -62,14 +61,15 @@ function parseCriteria(context, { from, to, travellers, type, cursor }) {
 /** Estimates each filter's selectivity first, so that the most selective one drives the scan. */
 export async function search(context, { query, language }) {
   const { db } = context;
-  const { q, destination, theme, type, sort } = query;
-  const criteria = parseCriteria(context, query);
+  const { q, destination, theme, sort } = query;
+  const { words: queryWords, type: typeInText } = parseQueryText(q);
+  const type = query.type ?? typeInText;
+  const criteria = parseCriteria(context, { ...query, type });
 
   const hasOfferFilter = query.from || query.to || query.travellers > USUAL_PARTY;
   const offerCount = hasOfferFilter ? await countOffers(db, criteria) : FEW_OFFERS;
   if (offerCount === 0) return EMPTY_PAGE;
 
-  const queryWords = uniq(wordsOf(q)).slice(0, MAX_QUERY_WORDS);
   const tags = [destination, theme, type].filter(Boolean).map(tagOf);
   const hasWordFilter = queryWords.length > 0 || destination || theme;
   const wordMatch = hasWordFilter ? await resolveWords(db, [...queryWords, ...tags]) : {};
