@@ -4,9 +4,11 @@ import { email, phone } from './contact.js';
 import { amount, date, createUniquenessCheck, id, text } from './fields.js';
 import { MAX_NAME_LENGTH, MAX_PARTY } from './limits.js';
 
+const travellerName = text(MAX_NAME_LENGTH).regex(/\p{L}.*\p{L}/u, 'not_a_name');
+
 export const travellerDetails = z.object({
   travellers: z
-    .array(z.object({ name: text(MAX_NAME_LENGTH), birth_date: date }))
+    .array(z.object({ name: travellerName, birth_date: date }))
     .min(1)
     .max(100),
 });

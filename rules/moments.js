@@ -65,14 +65,21 @@ function flight(leg, zones) {
   ].filter(Boolean);
 }
 
-const pickup = (transfer, zone) => ({
-  ...timed(zone, instantAt(zone, transfer.date, transfer.time)),
-  kind: 'transfer',
-  key: transfer.direction,
-  path: '/plan',
-  direction: transfer.direction,
-  place: transfer.place,
-});
+/** An arrival pickup that is set before the flight's latest arrival follows it, with no `time`. */
+function createPickup({ direction, date, time, place }, trip) {
+  const zone = zoneThere(trip);
+  const pickupAt = instantAt(zone, date, time);
+  const arrivingLeg = direction === 'out' && going('out', trip.legs);
+  const isBeforeLanding = arrivingLeg && pickupAt < msOf(arrivingLeg.latest_arr);
+  return {
+    ...(isBeforeLanding ? untimed(zone, arrivingLeg.latest_arr) : timed(zone, pickupAt)),
+    kind: 'transfer',
+    key: direction,
+    path: '/plan',
+    direction,
+    place,
+  };
+}
 
 function embarkation(trip) {
   const { booking, legs } = trip;
@@ -146,7 +153,7 @@ const rank = ({ kind }) => ({ checkOut: -1, checkIn: 1 })[kind] ?? 0;
 export function tripMoments(trip, starredIds) {
   if (trip.booking.cancelled) return [];
   const zone = zoneThere(trip);
-  const pickups = trip.transfers.map((transfer) => pickup(transfer, zone));
+  const pickups = trip.transfers.map((transfer) => createPickup(transfer, trip));
   return [
     ...milestones(trip),
     ...balance(trip),

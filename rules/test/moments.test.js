@@ -96,6 +96,16 @@ test('a delay moves the flight and check-in, but neither a deadline nor check-ou
   assert.deepEqual(lines({ legs }, /seats|taxFree/), lines({}, /seats|taxFree/));
 });
 
+test('an arrival pickup loses its time and follows a flight that lands after it', () => {
+  const transfers = [{ direction: 'out', date: '2027-03-26', time: '12:30' }];
+  const legs = [out({ delay: 24 * 60 })];
+  assert.deepEqual(lines({ transfers, legs }, /flight|transfer|checkIn/), [
+    '03-27 07:00 flight',
+    '03-27 null transfer',
+    '03-27 null checkIn',
+  ]);
+});
+
 test('an early pickup comes after checking out', () => {
   const transfers = [{ direction: 'home', date: '2027-04-02', time: '09:15' }];
   assert.deepEqual(lines({ transfers }, /transfer|checkOut/), [

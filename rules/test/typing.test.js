@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { card, formatCardNumber, formatExpiry } from '../card.js';
+import { travellerDetails } from '../checkout.js';
 import { contact } from '../contact.js';
 import { date, text } from '../fields.js';
 import { languageFor } from '../languages.js';
@@ -92,4 +93,11 @@ test('Norwegian phones get Bokmål, and all others English', () => {
     'en',
     'en',
   ]);
+});
+
+test("a traveller's name needs two letters, in any script", () => {
+  const getNameProblem = (name) =>
+    problemOf(travellerDetails, { travellers: [{ name, birth_date: '1990-01-01' }] });
+  for (const name of ['A', '123 😀']) assert.equal(getNameProblem(name), 'not_a_name');
+  for (const name of ['Åse Ø', '李明']) assert.equal(getNameProblem(name), undefined);
 });

@@ -204,3 +204,48 @@ test('case 10: an app killed at the bank finds its booking when it is reopened',
   await expect(app.role('timer')).toBeVisible();
   expect(await chargesTo(server, email)).toBe(1);
 });
+
+test('the last places can be booked again after their payment is cancelled at the bank', async ({
+  app,
+  server,
+}) => {
+  await wizardIn(app).fillUpTo('payment', await makeProduct(server, { places: ADULTS.length }));
+  await app.pay('asks_for_approval');
+  await app.button('Approve with your bank').waitFor();
+  await app.goOffline();
+  await app.text('as soon as you are online').waitFor();
+  // Reconnecting refetches the departure while this payment holds its places.
+  await Promise.all([app.page.waitForResponse('**/departures/*'), app.goOnline()]);
+
+  await app.button('Cancel the payment').click();
+  await app.text('It was cancelled').waitFor();
+  await app.button('Back').click();
+
+  await expect(app.button('Go to payment')).toBeEnabled();
+});
+
+test("reducing the party size and raising it again keeps the traveller's details", async ({
+  app,
+  server,
+}) => {
+  const wizard = wizardIn(app);
+  await wizard.fillUpTo('travellers', await makeProduct(server));
+
+  await app.button('Back').click();
+  await app.button('Travellers: one fewer').click();
+  await wizard.next();
+  await expect(app.field('Full name')).toHaveCount(1);
+  await wizard.addTraveller();
+
+  await expect(app.field('Full name').nth(1)).toHaveValue(ADULTS[1].name);
+});
+
+test('a started draft grows to the party size of the next product', async ({ app, server }) => {
+  const product = await makeProduct(server);
+  await wizardIn(app).fillUpTo('travellers', product);
+
+  await app.open(`/product/${product.id}?travellers=5`);
+  await app.button(/^Book$/).click();
+
+  await expect(app.role('group', 'Travellers')).toContainText('5');
+});

@@ -68,6 +68,32 @@ test('a family is seated together on a wide body at 320 wide, and then moves for
   await expect(app.text('2D · Emma Solheim')).toBeVisible();
 });
 
+test("paying for one flight's seats leads to the seats chosen on the other", async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await server.makeBooking());
+  await app.button(/^Seats/).click();
+  await seat(app, '3A').click();
+  await app.tab('Return').click();
+  await seat(app, '4F').click();
+
+  await app.completePurchase();
+
+  await expect(app.tab('Outbound')).toHaveAttribute('aria-selected', 'true');
+  await expect(seat(app, '3A')).toHaveAccessibleName('3A, window, Chosen, Ingrid Solheim');
+});
+
+test('an excursion states its cancellation deadline before payment', async ({ app, server }) => {
+  const booking = await server.makeBooking();
+  const { id } = await makeExcursion(server, booking, { name_en: 'Volcano walk' });
+  await app.signIn(booking);
+
+  await app.open(`/excursions/${id}`);
+
+  await expect(app.text(/^Free until \d+\s\w+ at \d\d:30/)).toBeVisible();
+});
+
 test('an excursion is bought, read offline, and cancelled with a refund', async ({
   app,
   server,

@@ -21,6 +21,7 @@ export function useLegSale(legs, closesAt, chosenId) {
   const zone = zones[leg.from_zone];
   return {
     legs,
+    openLegs,
     leg,
     zone,
     day: localDate(zone, leg.scheduled_dep),

@@ -1,10 +1,11 @@
 import { maySitIn, needsSeat, priceSeats, standingPicks } from '@solferd/rules/seating.js';
 import { seatTogether } from '@solferd/rules/together.js';
-import { useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
+import { useDispatch } from 'react-redux';
 
-import { useTrip } from './usePocket';
-
-const NO_CHOICE = { picks: [] };
+import { forAccount } from '../store/pocket';
+import { seatPicksChanged } from '../store/seats/slice';
+import { usePocket, useTrip } from './usePocket';
 
 /** Where everyone sits as things stand, and whose turn it is. */
 function seatingOf(choice, { map, party, owned }) {
@@ -56,12 +57,24 @@ export function useSeatPicks({ leg, day }, map) {
   const { travellers, booking } = useTrip();
   const party = { travellers, lastDay: booking.end_date, flightDay: day };
   const cabin = { map, party, owned: leg.seats };
+  const dispatch = useDispatch();
+  const storedPicks = usePocket((pocket) => pocket.seatPicks[leg.id]) ?? [];
+  // The operator can have removed a traveller since the picks were stored.
+  const initialChoice = {
+    picks: storedPicks.filter((pick) => travellers.some(({ id }) => id === pick.traveller_id)),
+  };
   const [choices, act] = useReducer(
-    (all, action) => ({ ...all, [leg.id]: reduce(all[leg.id] ?? NO_CHOICE, action, cabin) }),
+    (all, action) => ({ ...all, [leg.id]: reduce(all[leg.id] ?? initialChoice, action, cabin) }),
     {},
   );
 
-  const choice = choices[leg.id] ?? NO_CHOICE;
+  const changedPicks = choices[leg.id]?.picks;
+  useEffect(() => {
+    if (changedPicks)
+      dispatch(forAccount(booking.id, seatPicksChanged({ legId: leg.id, picks: changedPicks })));
+  }, [dispatch, booking.id, leg.id, changedPicks]);
+
+  const choice = choices[leg.id] ?? initialChoice;
   const { picks, sitters, active } = seatingOf(choice, cabin);
   const priced = map ? priceSeats(map.seats, picks, leg.seats) : [];
   return { ...choice, picks, priced, sitters, active, act };

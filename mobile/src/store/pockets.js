@@ -7,6 +7,7 @@ import { listsSlice } from './lists/slice';
 import { starsSlice } from './plan/slice';
 import { copiesDropped } from './pocket';
 import { queueSlice } from './queue/slice';
+import { seatPicksSlice } from './seats/slice';
 import { cartSlice } from './taxFree/slice';
 import { tripSlice, weatherSlice } from './trip/slice';
 
@@ -18,6 +19,7 @@ const pocketReducer = combineReducers({
   lists: listsSlice.reducer,
   guidebook: guidebookSlice.reducer,
   cart: cartSlice.reducer,
+  seatPicks: seatPicksSlice.reducer,
   stars: starsSlice.reducer,
   queue: queueSlice.reducer,
 });

@@ -14,7 +14,7 @@ import { PartySize } from './PartySize';
 import { WizardStep } from './WizardStep';
 
 export function DepartureStep({ listing, chosen }) {
-  const { t } = useWords();
+  const { t, date } = useWords();
   const dispatch = useDispatch();
   const { departure_id, travellers } = useDraft();
   const size = travellers.length;
@@ -25,7 +25,11 @@ export function DepartureStep({ listing, chosen }) {
     <WizardStep
       step="departure"
       trip={listing}
-      bar={{ caption: t('booking.eachFrom'), amount: selected?.price_each, disabled: !selected }}>
+      bar={{
+        caption: selected && t('product.eachOn', { date: date(selected.date, 'short') }),
+        amount: selected?.price_each,
+        disabled: !selected,
+      }}>
       <PartySize size={size} onChange={(count) => dispatch(partyResized(count))} />
       {bookable.length > 0 && departure_id && !selected && (
         <Notice tone="warning" message={t('errors.sold_out')} />

@@ -4,11 +4,12 @@ import { MAX_PARTY } from '@solferd/rules/limits.js';
 import { ageGroup, partyProblem } from '@solferd/rules/party.js';
 import moment from 'moment';
 import { useFieldArray, useFormState } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
 
 import { useDraft, useDraftForm } from '../../hooks/useDraft';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { NEW_TRAVELLER } from '../../store/booking/slice';
+import { NEW_TRAVELLER, partyResized } from '../../store/booking/slice';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { DateField, FormField } from '../Field';
@@ -66,7 +67,8 @@ function TravellerFields({ control, index, birthDate, departure, today, onRemove
 }
 
 export function TravellersStep({ departure }) {
-  const { travellers } = useDraft();
+  const dispatch = useDispatch();
+  const { travellers, removedTravellers } = useDraft();
   const today = moment(useNow()).format('YYYY-MM-DD');
   const { control, handleSubmit } = useDraftForm(travellerDetails);
   const { fields, append, remove } = useFieldArray({ control, name: 'travellers' });
@@ -77,8 +79,11 @@ export function TravellersStep({ departure }) {
   // A date field can't take focus, so its own error may be scrolled out of view.
   const errorCode = isSubmitted && !hasBirthDates ? 'birth_date_missing' : partyErrorCode;
 
-  const resizeParty = (size) =>
-    size > fields.length ? append(NEW_TRAVELLER, { shouldFocus: false }) : remove(size);
+  function resizeParty(size) {
+    dispatch(partyResized(size));
+    if (size < fields.length) remove(size);
+    else append(removedTravellers?.[0] ?? NEW_TRAVELLER, { shouldFocus: false });
+  }
 
   return (
     <WizardStep

@@ -64,7 +64,7 @@ export function ThreadBooking({ thread, booking }) {
             <Text variant="small" color="muted">
               {facts(
                 dateRange(booking.start_date, booking.end_date),
-                booking.legs.at(-1)?.flight_no,
+                ...booking.legs.map((leg) => leg.flight_no),
               )}
             </Text>
           </Column>

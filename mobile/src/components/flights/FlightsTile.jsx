@@ -13,10 +13,12 @@ export function FlightsTile() {
   const leg = useCurrentLeg(legs);
   const times = legTimes(leg, zones);
   const flag = FLAGS[leg.status];
-  const gateOrDate = leg.gate
-    ? t('flights.atGate', { gate: leg.gate })
-    : date(times.date, 'shortHeading');
-  const detail = flag ? t(`flights.status.${leg.status}`) : gateOrDate;
+  const showsGate = leg.gate && leg.status !== 'cancelled';
+  const statusAndGate = facts(
+    flag && t(`flights.status.${leg.status}`),
+    showsGate && t('flights.atGate', { gate: leg.gate }),
+  );
+  const detail = statusAndGate || date(times.date, 'shortHeading');
 
   return (
     <TripTile

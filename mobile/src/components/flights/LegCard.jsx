@@ -55,6 +55,7 @@ export function LegCard({ leg }) {
   const { zones, travellers } = useTrip();
   const times = legTimes(leg, zones);
   const direction = t(`directions.${leg.direction}`);
+  const isUpcoming = ['scheduled', 'delayed', 'boarding'].includes(leg.status);
 
   return (
     <Card flush role="group" aria-label={direction}>
@@ -75,8 +76,10 @@ export function LegCard({ leg }) {
       <Column style={styles.section}>
         <DisruptionNotice status={leg.status} delayMinutes={times.delayMinutes} />
         <Row wrap align="flex-start">
-          <LegFact label={t('flights.terminal')} value={leg.terminal} />
-          <LegFact label={t('flights.gate')} value={leg.gate} />
+          {(isUpcoming || leg.terminal) && (
+            <LegFact label={t('flights.terminal')} value={leg.terminal} />
+          )}
+          {(isUpcoming || leg.gate) && <LegFact label={t('flights.gate')} value={leg.gate} />}
           <LegFact label={t('flights.number')} value={leg.flight_no} />
           <LegFact label={t('flights.duration')} value={duration(times.minutes)} />
         </Row>

@@ -1,6 +1,7 @@
 import { sum } from '@solferd/rules/money.js';
 
 import { useOnline } from '../../hooks/useOnline';
+import { usePocket } from '../../hooks/usePocket';
 import { usePurchase } from '../../hooks/usePurchase';
 import { useWords } from '../../hooks/useWords';
 import { Chips } from '../Chip';
@@ -14,6 +15,11 @@ export function SeatBar({ sale, seating }) {
   const online = useOnline();
   const { buy, refusal } = usePurchase('seat');
   const total = sum(priced.map((seat) => seat.due));
+  // One payment covers one leg, so its confirmation leads to the other if that has picks too.
+  const picksByLeg = usePocket((pocket) => pocket.seatPicks);
+  const unpaidLeg = sale.openLegs.find(
+    ({ id }) => id !== sale.leg.id && picksByLeg[id]?.length > 0,
+  );
 
   function pay() {
     act({ type: 'submitted' });
@@ -28,7 +34,10 @@ export function SeatBar({ sale, seating }) {
         };
       }),
       total,
-      done: { message: t('seats.done'), href: `/seats?leg=${sale.leg.id}` },
+      done: {
+        message: t('seats.done', { context: unpaidLeg && `${unpaidLeg.direction}Unpaid` }),
+        href: `/seats?leg=${(unpaidLeg ?? sale.leg).id}`,
+      },
     });
   }
 

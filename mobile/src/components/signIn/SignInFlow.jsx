@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -22,6 +22,9 @@ export function SignInFlow({ title, welcome, schema, fields, request, home, chil
     resolver: zodResolver(schema),
     defaultValues: Object.fromEntries(fields.map(({ name }) => [name, ''])),
   });
+
+  const { errors } = useFormState({ control });
+  const hasFieldErrors = Object.keys(errors).length > 0;
 
   const start = useTask(async (values) => {
     const { data } = await dispatch(call(request(values)));
@@ -56,7 +59,7 @@ export function SignInFlow({ title, welcome, schema, fields, request, home, chil
       welcome={welcome}
       secondaryAction={children}
       footer={<Button label={t('signIn.sendCode')} busy={start.busy} onPress={submitForm} />}>
-      {start.problem && <SignInProblem problem={start.problem} />}
+      {start.problem && !hasFieldErrors && <SignInProblem problem={start.problem} />}
       {fields.map((field, index) => {
         const nextField = fields[index + 1];
         const returnKeyProps = nextField

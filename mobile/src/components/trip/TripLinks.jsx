@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useTrip } from '../../hooks/usePocket';
+import { usePlan } from '../../hooks/usePlan';
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card';
 import { LinkRow } from '../LinkRow';
@@ -10,11 +10,11 @@ import { TipsLink } from '../tips/TipsLink';
 import { EmergencyCall } from './EmergencyCall';
 
 function TransferRow({ transfer }) {
-  const { t, date } = useWords();
-  const pickupTime = t('common.dateTime', {
-    date: date(transfer.date, 'shortHeading'),
-    time: transfer.time,
-  });
+  const { t, date, facts } = useWords();
+  const pickupDate = date(transfer.date, 'shortHeading');
+  const pickupTime = transfer.time
+    ? t('common.dateTime', { date: pickupDate, time: transfer.time })
+    : facts(pickupDate, t('plan.untimed.transfer'));
   return (
     <LinkRow
       {...MOMENT_LOOKS.transfer}
@@ -26,7 +26,7 @@ function TransferRow({ transfer }) {
 
 export function TripLinks() {
   const { t } = useWords();
-  const { transfers } = useTrip();
+  const transfers = usePlan().entries.filter(({ kind }) => kind === 'transfer');
   return (
     <Section title={t('trip.whileAway')}>
       <Card gap="lg">

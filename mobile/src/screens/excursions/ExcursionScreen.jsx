@@ -3,17 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { extrasRequests } from '../../api/extras';
+import { Card } from '../../components/Card';
+import { AskGuideState } from '../../components/chat/AskGuideState';
+import { ExcursionBar } from '../../components/excursions/ExcursionBar';
 import { ExcursionCard } from '../../components/excursions/ExcursionCard';
 import { OutingChoice } from '../../components/excursions/OutingChoice';
-import { outingFacts } from '../../components/excursions/OutingTicket';
-import { AskGuideState } from '../../components/chat/AskGuideState';
+import { FactRow } from '../../components/FactRow';
 import { Loaded } from '../../components/Loaded';
 import { Notice, ProblemNotice } from '../../components/Notice';
-import { PriceBar } from '../../components/Price';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useOnline } from '../../hooks/useOnline';
+import { useCancellationFact } from '../../hooks/useCancellationFact';
 import { useTrip } from '../../hooks/usePocket';
 import { usePurchase } from '../../hooks/usePurchase';
 import { useRemote } from '../../hooks/useRemote';
@@ -42,7 +43,6 @@ export default function ExcursionScreen() {
   const { t, date } = words;
   const { id } = useLocalSearchParams();
   const { travellers, destination, excursion_bookings } = useTrip();
-  const online = useOnline();
   const { buy, refusal } = usePurchase('excursion');
   const query = useRemote(extrasRequests.excursions());
   const [selection, setSelection] = useState({});
@@ -53,22 +53,10 @@ export default function ExcursionScreen() {
     selection,
     travellers.length,
   );
-  const total = outing && outing.participants * excursion.price;
+  const cancellationFact = useCancellationFact(outing);
   const earlier = excursion_bookings.find(
     (booked) => booked.excursion_id === id && booked.status === 'confirmed',
   );
-
-  const startPayment = () =>
-    buy({
-      order: { excursion_id: id, date: outing.date, participants: outing.participants },
-      title: excursion.name,
-      subtitle: destination.name,
-      photoUrl: excursion.photo_url,
-      facts: outingFacts(words, outing),
-      lines: [{ label: t('excursions.count', { count: outing.participants }), amount: total }],
-      total,
-      done: { message: t('excursions.done'), href: '/excursions' },
-    });
 
   return (
     <Screen
@@ -79,13 +67,7 @@ export default function ExcursionScreen() {
         (outing || refusal) && (
           <>
             <ProblemNotice problem={refusal} />
-            <PriceBar
-              caption={outing && date(outing.date, 'shortHeading')}
-              amount={total}
-              label={t('common.toPayment')}
-              disabled={!online || !outing?.participants}
-              onPress={startPayment}
-            />
+            {outing && <ExcursionBar excursion={excursion} outing={outing} onBuy={buy} />}
           </>
         )
       }>
@@ -108,6 +90,11 @@ export default function ExcursionScreen() {
                 maxParticipants={maxParticipants}
                 onChange={(change) => setSelection({ ...selection, ...change })}
               />
+              {outing && (
+                <Card compact>
+                  <FactRow stacked {...cancellationFact} />
+                </Card>
+              )}
             </>
           ) : (
             <AskGuideState

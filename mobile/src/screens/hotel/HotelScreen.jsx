@@ -12,6 +12,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { CallRow } from '../../components/trip/CallRow';
 import { StaleNotice } from '../../components/trip/StaleNotice';
+import { usePlan } from '../../hooks/usePlan';
 import { useTrip } from '../../hooks/usePocket';
 import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
@@ -41,10 +42,15 @@ function HotelContent({ hotel, roomType }) {
 export default function HotelScreen() {
   const { t, dateRange } = useWords();
   const { hotel, booking } = useTrip();
+  // With a night flight, the stay is shorter than the trip.
+  const { entries } = usePlan();
+  const checkIn = entries.find(({ kind }) => kind === 'checkIn');
+  const checkOut = entries.find(({ kind }) => kind === 'checkOut');
+
   return (
     <Screen
       title={t('hotel.title')}
-      subtitle={dateRange(booking.start_date, booking.end_date)}
+      subtitle={checkIn && dateRange(checkIn.date, checkOut.date)}
       onRefresh={useTripRefresh()}>
       <StaleNotice />
       {hotel ? (

@@ -12,8 +12,18 @@ const NO_DRAFT = {
   contact_phone: '',
 };
 
-const resized = (travellers, length) =>
-  Array.from({ length }, (_, at) => travellers[at] ?? NEW_TRAVELLER);
+const hasDetails = ({ name, birth_date }) => Boolean(name || birth_date);
+
+/** Shrinking moves the last travellers to `removedTravellers`, and growing restores them. */
+function resizeParty(draft, size) {
+  const { travellers, removedTravellers = [] } = draft;
+  const knownTravellers = [...travellers, ...removedTravellers];
+  draft.travellers = Array.from(
+    { length: size },
+    (_, index) => knownTravellers[index] ?? NEW_TRAVELLER,
+  );
+  draft.removedTravellers = knownTravellers.slice(size).filter(hasDetails);
+}
 
 // The wizard's answers so far. `rooms` is null until the visitor changes our suggestion.
 export const draftSlice = createSlice({
@@ -24,11 +34,11 @@ export const draftSlice = createSlice({
     draftOpened(draft, { payload: { product, departureId, partySize } }) {
       if (draft.product?.id !== product.id) Object.assign(draft, NO_CHOICES, { product });
       if (departureId) Object.assign(draft, { departure_id: departureId, step: 'departure' });
-      const untouched = draft.travellers.every(({ name, birth_date }) => !name && !birth_date);
-      if (partySize && untouched) draft.travellers = resized(draft.travellers, partySize);
+      const enteredCount = draft.travellers.findLastIndex(hasDetails) + 1;
+      if (partySize) resizeParty(draft, Math.max(partySize, enteredCount));
     },
     partyResized(draft, { payload: size }) {
-      draft.travellers = resized(draft.travellers, size);
+      resizeParty(draft, size);
     },
     draftChanged: (draft, { payload: changes }) => ({ ...draft, ...changes }),
     draftDiscarded: () => NO_DRAFT,

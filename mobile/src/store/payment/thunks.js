@@ -25,12 +25,13 @@ function getPayer(state, vault) {
 
 const rejectAttempt = (problem) => (dispatch, getState) => {
   haptics.failure();
+  // Stock that was fetched during the attempt counts the attempt's own hold as sold.
+  dispatch(everythingOutdated());
   if (!isFinal(problem) || RETRYABLE_CODES.includes(problem.code)) {
     dispatch(attemptFailed(problem));
     return;
   }
   const purpose = getState().purchase.current?.order.purpose;
-  dispatch(everythingOutdated());
   dispatch(purchaseRefused({ ...problem, purpose }));
 };
 
@@ -65,8 +66,7 @@ const applyResult = (key, result) => async (dispatch, getState) => {
   if (result.status === 'pending') {
     dispatch(attemptChanged({ approval_url: result.approval_url }));
   } else if (result.status === 'failed') {
-    haptics.failure();
-    dispatch(attemptFailed({ code: result.reason, declined: true }));
+    dispatch(rejectAttempt({ code: result.reason, declined: true }));
   } else if (result.status === 'succeeded') {
     await dispatch(completePurchase());
   }
