@@ -76,7 +76,13 @@ test('case 15: search forgives accents, case, one typo and the other language', 
 });
 
 test('generic words around a place are ignored', async () => {
-  for (const text of ['crete hotel', 'hotell på Kreta', 'ferie i Kreta'])
+  for (const text of [
+    'crete hotel',
+    'hotell på Kreta',
+    'ferie i Kreta',
+    'fra Oslo til Kreta',
+    'kreta hot',
+  ])
     assert.deepEqual(await placesFor(text), ['Crete'], text);
 });
 

@@ -3,31 +3,35 @@ import { uniq } from 'es-toolkit';
 import { wordsOf } from './words.js';
 
 const MAX_QUERY_WORDS = 8;
+// Departure cities are not indexed.
+const ORIGIN_PHRASE = /\b(fra|from)\s+\S+/gi;
 
-// Both lists are in the folded form that `wordsOf` returns.
-const TYPES_BY_KEYWORD = new Map([
-  ['charter', 'package'],
-  ['cruise', 'cruise'],
-  ['flight', 'flight'],
-  ['flights', 'flight'],
-  ['fly', 'flight'],
-  ['package', 'package'],
-  ['pakkereise', 'package'],
-]);
-// "hotel" selects no type, because packages include a hotel too.
-const STOP_WORDS = new Set(
-  'ferie holiday hotel hotell hoteller hotels i in pa reise reiser til to trip trips'.split(' '),
+// These are in the folded form that `wordsOf` returns.
+const KEYWORDS = {
+  cruise: ['cruise', 'cruises'],
+  flight: ['flight', 'flights', 'fly', 'flybillett', 'flybilletter', 'flyreise', 'flyreiser'],
+  hotel: ['hotel', 'hotell', 'hoteller', 'hotels'],
+  package: ['charter', 'chartertur', 'package', 'packages', 'pakkereise', 'pakkereiser'],
+};
+const STOP_WORDS = 'and ferie fra from holiday i in og pa reise reiser til to trip trips'.split(
+  ' ',
 );
+const GENERIC_WORDS = [...STOP_WORDS, ...Object.values(KEYWORDS).flat()];
 
-const isGenericWord = (word) => STOP_WORDS.has(word) || TYPES_BY_KEYWORD.has(word);
+/** "hotel" alone selects no type, because packages include a hotel too. */
+function findProductType(words) {
+  const mentions = (type) => KEYWORDS[type].some((keyword) => words.includes(keyword));
+  if (mentions('flight') && mentions('hotel')) return 'package';
+  return ['cruise', 'package', 'flight'].find(mentions);
+}
 
-/**
- * Splits `text`, such as "fly til Kreta", into the `words` to match and the product `type` that it
- * names, if any. Text with only generic words is matched as it is.
- */
+export const isGenericPrefix = (word) => GENERIC_WORDS.some((generic) => generic.startsWith(word));
+
+/** Splits `text`, such as "fly til Kreta", into the `words` to match and the `type` that it names. */
 export function parseQueryText(text) {
-  const words = uniq(wordsOf(text)).slice(0, MAX_QUERY_WORDS);
-  const specificWords = words.filter((word) => !isGenericWord(word));
-  const type = words.map((word) => TYPES_BY_KEYWORD.get(word)).find(Boolean);
-  return { words: type || specificWords.length > 0 ? specificWords : words, type };
+  const words = uniq(wordsOf(text.replace(ORIGIN_PHRASE, ''))).slice(0, MAX_QUERY_WORDS);
+  return {
+    words: words.filter((word) => !GENERIC_WORDS.includes(word)),
+    type: findProductType(words),
+  };
 }

@@ -6,10 +6,10 @@ import { USUAL_PARTY } from '@solferd/rules/search.js';
 import { countOffers, FEW_OFFERS, findPageJson, PAGE_SIZE } from '../../models/search.js';
 import { countEntriesWithPrefix, findWordsLike } from '../../models/searchWords.js';
 import { todayAtHome } from '../../time.js';
-import { parseQueryText } from './query.js';
+import { isGenericPrefix, parseQueryText } from './query.js';
 import { tagOf, typoPatterns } from './words.js';
 
-const EMPTY_PAGE = { items: [], next_cursor: null };
+const EMPTY_PAGE_JSON = JSON.stringify({ items: [], next_cursor: null });
 const TYPE_TAGS = PRODUCT_TYPES.map(tagOf);
 // Shorter input is within one typo of too many words.
 const MIN_WORD_LENGTH_TO_CORRECT = 3;
@@ -59,25 +59,35 @@ function parseCriteria(context, { from, to, travellers, type, cursor }) {
 }
 
 /** Estimates each filter's selectivity first, so that the most selective one drives the scan. */
-export async function search(context, { query, language }) {
+async function runSearch(context, query, queryWords, language) {
   const { db } = context;
-  const { q, destination, theme, sort } = query;
-  const { words: queryWords, type: typeInText } = parseQueryText(q);
-  const type = query.type ?? typeInText;
-  const criteria = parseCriteria(context, { ...query, type });
+  const { destination, theme, type, sort } = query;
+  const criteria = parseCriteria(context, query);
 
   const hasOfferFilter = query.from || query.to || query.travellers > USUAL_PARTY;
   const offerCount = hasOfferFilter ? await countOffers(db, criteria) : FEW_OFFERS;
-  if (offerCount === 0) return EMPTY_PAGE;
+  if (offerCount === 0) return EMPTY_PAGE_JSON;
 
   const tags = [destination, theme, type].filter(Boolean).map(tagOf);
   const hasWordFilter = queryWords.length > 0 || destination || theme;
   const wordMatch = hasWordFilter ? await resolveWords(db, [...queryWords, ...tags]) : {};
-  if (!wordMatch) return EMPTY_PAGE;
+  if (!wordMatch) return EMPTY_PAGE_JSON;
 
   const drivingScan =
     (wordMatch.isSelective && 'words') ||
     (offerCount < FEW_OFFERS && 'dates') ||
     (sort === 'price' && !hasWordFilter ? 'prices' : 'order');
   return findPageJson(db, { ...criteria, words: wordMatch.query }, { drivingScan, sort, language });
+}
+
+export async function search(context, { query, language }) {
+  const { words, type } = parseQueryText(query.q);
+  const typedQuery = { ...query, type: query.type ?? type };
+  const pageJson = await runSearch(context, typedQuery, words, language);
+
+  // In "kreta hot", the last word is probably an unfinished "hotell".
+  const endsInGenericPrefix = words.length > 0 && isGenericPrefix(words.at(-1));
+  if (endsInGenericPrefix && JSON.parse(pageJson).items.length === 0)
+    return runSearch(context, typedQuery, words.slice(0, -1), language);
+  return pageJson;
 }
