@@ -1,7 +1,7 @@
 // A pick is `{ code, traveller_id }`. An owned seat's `price` is all that has been paid for it.
 import { rowOf, seatsIn } from './cabin.js';
 import { ageOn } from './dates.js';
-import { ageGroup } from './party.js';
+import { ageGroup, isOfAge } from './party.js';
 
 export const EXIT_ROW_AGE = 16;
 
@@ -12,8 +12,19 @@ export const needsSeat = (traveller, lastDay) =>
 export const maySitIn = (layout, code, traveller, flightDay) =>
   !layout.exit_rows.includes(rowOf(code)) || ageOn(traveller.birth_date, flightDay) >= EXIT_ROW_AGE;
 
+/** Whether too few adults sit outside the exit rows. A traveller's first entry in `seats` counts. */
+function hasInfantInExitRow(layout, seats, travellers, lastDay) {
+  const infantCount = travellers.filter((traveller) => !needsSeat(traveller, lastDay)).length;
+  const adults = travellers.filter(({ birth_date }) => isOfAge(birth_date, lastDay));
+  const exitRowAdults = adults.filter(({ id }) => {
+    const seat = seats.find(({ traveller_id }) => traveller_id === id);
+    return seat && layout.exit_rows.includes(rowOf(seat.code));
+  });
+  return exitRowAdults.length > 0 && adults.length - exitRowAdults.length < infantCount;
+}
+
 /** The code of what stops the party from taking these seats, if anything but other passengers. */
-export function seatingProblem(layout, picks, { travellers, lastDay, flightDay }) {
+export function seatingProblem(layout, picks, { travellers, lastDay, flightDay }, owned = []) {
   const codes = seatsIn(layout).map((seat) => seat.code);
   for (const { code, traveller_id } of picks) {
     const traveller = travellers.find(({ id }) => id === traveller_id);
@@ -22,6 +33,8 @@ export function seatingProblem(layout, picks, { travellers, lastDay, flightDay }
     if (!needsSeat(traveller, lastDay)) return 'infant_on_lap';
     if (!maySitIn(layout, code, traveller, flightDay)) return 'too_young_for_exit';
   }
+  if (hasInfantInExitRow(layout, [...picks, ...owned], travellers, lastDay))
+    return 'infant_at_exit';
   return undefined;
 }
 

@@ -105,6 +105,15 @@ test("travellers can swap seats, but can't take that of one who stays", async ()
   assert.deepEqual(await owned(traveller), ['1A', '12A']);
 });
 
+test('a lap infant keeps one adult out of the exit rows, also across two purchases', async () => {
+  const family = await server.traveller({ travellers: FAMILY });
+  await buy(family, ['15A'], LEGROOM_SEAT);
+
+  const response = await buy(family, [null, '15B'], LEGROOM_SEAT);
+
+  assert.deepEqual(refusal(response), [422, 'infant_at_exit']);
+});
+
 test('exit rows take nobody under 16, infants get no seat, and seats must exist', async () => {
   const family = await server.traveller({ travellers: FAMILY });
   for (const [codes, expected] of [

@@ -3,7 +3,7 @@ import { addDays } from '@solferd/rules/dates.js';
 import sql from 'sql-template-tag';
 
 import { expect, test } from '../support/fixtures.js';
-import { ADULTS, makeProduct } from '../support/products.js';
+import { ADULTS, makeProduct, startCheckout } from '../support/products.js';
 import { wizardIn } from '../support/wizard.js';
 
 const uniqueEmail = () => `${crypto.randomUUID()}@example.com`;
@@ -248,4 +248,37 @@ test('a started draft grows to the party size of the next product', async ({ app
   await app.button(/^Book$/).click();
 
   await expect(app.role('group', 'Travellers')).toContainText('5');
+});
+
+test('cancelling an earlier pending payment returns to the new purchase', async ({
+  app,
+  server,
+}) => {
+  const wizard = wizardIn(app);
+  await wizard.fillUpTo('payment', await makeProduct(server, { name: 'Casa Primera' }));
+  await app.pay('asks_for_approval');
+  await app.button('Approve with your bank').waitFor();
+  await app.button('Back').click();
+  await app.button('Back').click();
+  await wizard.enterContact('second@example.com');
+  await wizard.next();
+
+  await app.button('Go to payment').click();
+  await app.text('You have an unfinished payment for Casa Primera').waitFor();
+  await app.button('Cancel the payment').click();
+  await app.button('Go to payment').click();
+
+  await app.field('Card number').waitFor();
+  await expect(app.text('second@example.com')).toBeVisible();
+});
+
+test('a suggested room that sells out is reported instead of replaced', async ({ app, server }) => {
+  const product = await makeProduct(server, { doubles: 1 });
+  await wizardIn(app).fillUpTo('summary', product);
+
+  const rival = await startCheckout(server.url, product);
+  await rival.pay(rival.purchase);
+  await app.page.reload();
+
+  await expect(app.role('alert')).toContainText('that you chose has sold out');
 });

@@ -84,6 +84,34 @@ test("paying for one flight's seats leads to the seats chosen on the other", asy
   await expect(seat(app, '3A')).toHaveAccessibleName('3A, window, Chosen, Ingrid Solheim');
 });
 
+test('unpaid seats are discarded when another phone buys seats on that flight', async ({
+  app,
+  server,
+}) => {
+  const { booking, trip, pay } = await server.traveller();
+  await app.signIn(booking);
+  await app.button(/^Seats/).click();
+  await seat(app, '3A').click();
+  await app.button('Back').click();
+
+  await pay(seatPurchase(trip, ['5A']));
+  await app.button(/^Seats.*5A/).click();
+
+  await expect(seat(app, '3A')).not.toBeChecked();
+});
+
+test('an unpaid seat that another booking has taken is reported', async ({ app, server }) => {
+  const rival = await server.traveller();
+  await app.signIn(await server.makeBooking({ same_flights_as: rival.booking.booking_number }));
+  await app.button(/^Seats/).click();
+  await seat(app, '3A').click();
+
+  await rival.pay(seatPurchase(rival.trip, ['3A']));
+  await app.page.reload();
+
+  await expect(app.role('alert')).toContainText('Someone else has just taken 3A');
+});
+
 test('an excursion states its cancellation deadline before payment', async ({ app, server }) => {
   const booking = await server.makeBooking();
   const { id } = await makeExcursion(server, booking, { name_en: 'Volcano walk' });

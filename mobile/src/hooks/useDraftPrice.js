@@ -7,7 +7,9 @@ import { useDraft } from './useDraft';
 export function useDraftPrice(departure) {
   const draft = useDraft();
   const heads = headcount(draft.travellers, departure.end_date);
-  const rooms = draft.rooms ?? cheapestRooms(departure.rooms, placesFor(heads)) ?? [];
+  // Later steps use the confirmed rooms, so that a sold-out one is reported instead of replaced.
+  const selectedRooms = draft.rooms ?? cheapestRooms(departure.rooms, placesFor(heads));
+  const rooms = (draft.step === 'rooms' ? selectedRooms : draft.confirmedRooms) ?? [];
   const code = stockProblem(departure.type, departure, heads, rooms);
   return { heads, rooms, problem: code && { code }, ...quote(departure, heads, rooms) };
 }

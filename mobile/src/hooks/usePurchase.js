@@ -26,13 +26,16 @@ export function usePurchase(purpose) {
   useFocusEffect(useCallback(() => () => dispatch(refusalSeen()), [dispatch]));
 
   function buy({ order, ...purchase }) {
+    // An earlier payment with an unknown result must be finished or cancelled first.
+    if (awaitsResult) {
+      router.push('/payment?blocking=true');
+      return;
+    }
     const options = [{ kind: 'full', amount: purchase.total }];
     const account = purchase.checkout ? null : activeId;
-    // A payment whose result is unknown comes first.
-    if (!awaitsResult)
-      dispatch(purchaseBegun({ options, ...purchase, account, order: { purpose, ...order } }));
+    dispatch(purchaseBegun({ options, ...purchase, account, order: { purpose, ...order } }));
     router.push('/payment');
   }
 
-  return { buy, refusal: refusal?.purpose === purpose ? refusal : null };
+  return { buy, awaitsResult, refusal: refusal?.purpose === purpose ? refusal : null };
 }

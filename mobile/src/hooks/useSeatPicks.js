@@ -1,4 +1,4 @@
-import { maySitIn, needsSeat, priceSeats, standingPicks } from '@solferd/rules/seating.js';
+import { needsSeat, priceSeats, seatingProblem, standingPicks } from '@solferd/rules/seating.js';
 import { seatTogether } from '@solferd/rules/together.js';
 import { useEffect, useReducer } from 'react';
 import { useDispatch } from 'react-redux';
@@ -6,6 +6,8 @@ import { useDispatch } from 'react-redux';
 import { forAccount } from '../store/pocket';
 import { seatPicksChanged } from '../store/seats/slice';
 import { usePocket, useTrip } from './usePocket';
+
+const NO_CHOICE = { picks: [] };
 
 /** Where everyone sits as things stand, and whose turn it is. */
 function seatingOf(choice, { map, party, owned }) {
@@ -23,15 +25,23 @@ function seatingOf(choice, { map, party, owned }) {
   return { picks, sitters, active };
 }
 
+/** The codes of the picks that another booking has taken. */
+function findLostCodes({ picks }, { map, owned }) {
+  const isTaken = (code) => map.seats.some((seat) => seat.code === code && seat.taken);
+  const isOwned = (code) => owned.some((seat) => seat.code === code);
+  return picks.map(({ code }) => code).filter((code) => isTaken(code) && !isOwned(code));
+}
+
 function afterTap(choice, code, cabin) {
   const { picks, sitters, active } = seatingOf(choice, cabin);
   const without = ({ id }) => picks.filter((pick) => pick.traveller_id !== id);
   const sitter = sitters.find((one) => one.code === code);
   if (sitter) return { picks: without(sitter), activeId: sitter.id };
-  if (!maySitIn(cabin.map.layout, code, active, cabin.party.flightDay)) {
-    return { picks, activeId: active.id, problem: { code: 'too_young_for_exit' } };
-  }
-  return { picks: [...without(active), { code, traveller_id: active.id }], lastId: active.id };
+
+  const nextPicks = [...without(active), { code, traveller_id: active.id }];
+  const problemCode = seatingProblem(cabin.map.layout, nextPicks, cabin.party, cabin.owned);
+  if (problemCode) return { picks, activeId: active.id, problem: { code: problemCode } };
+  return { picks: nextPicks, lastId: active.id };
 }
 
 function afterGathering(choice, { map, party, owned }) {
@@ -53,29 +63,25 @@ function reduce(choice, action, cabin) {
  * The seats being chosen, kept for each leg. `act` never changes, so seats can be memoised. It takes
  * `{ type: 'tapped', code }`, `{ type: 'turned', id }`, or just the type 'gathered' or 'submitted'.
  */
-export function useSeatPicks({ leg, day }, map) {
+export function useSeatPicks({ leg, day, open }, map) {
+  const dispatch = useDispatch();
   const { travellers, booking } = useTrip();
   const party = { travellers, lastDay: booking.end_date, flightDay: day };
   const cabin = { map, party, owned: leg.seats };
-  const dispatch = useDispatch();
-  const storedPicks = usePocket((pocket) => pocket.seatPicks[leg.id]) ?? [];
-  // The operator can have removed a traveller since the picks were stored.
-  const initialChoice = {
-    picks: storedPicks.filter((pick) => travellers.some(({ id }) => id === pick.traveller_id)),
-  };
-  const [choices, act] = useReducer(
-    (all, action) => ({ ...all, [leg.id]: reduce(all[leg.id] ?? initialChoice, action, cabin) }),
-    {},
-  );
+  const storedChoice = usePocket((pocket) => pocket.seatPicks[leg.id]) ?? NO_CHOICE;
+  const [choices, act] = useReducer((choicesByLeg, action) => {
+    const nextChoice = reduce(choicesByLeg[leg.id] ?? storedChoice, action, cabin);
+    return { ...choicesByLeg, [leg.id]: { ...nextChoice, legId: leg.id, ownedSeats: leg.seats } };
+  }, {});
 
-  const changedPicks = choices[leg.id]?.picks;
+  const changedChoice = choices[leg.id];
   useEffect(() => {
-    if (changedPicks)
-      dispatch(forAccount(booking.id, seatPicksChanged({ legId: leg.id, picks: changedPicks })));
-  }, [dispatch, booking.id, leg.id, changedPicks]);
+    if (changedChoice) dispatch(forAccount(booking.id, seatPicksChanged(changedChoice)));
+  }, [dispatch, booking.id, changedChoice]);
 
-  const choice = choices[leg.id] ?? initialChoice;
+  const choice = open ? (changedChoice ?? storedChoice) : NO_CHOICE;
   const { picks, sitters, active } = seatingOf(choice, cabin);
   const priced = map ? priceSeats(map.seats, picks, leg.seats) : [];
-  return { ...choice, picks, priced, sitters, active, act };
+  const lostCodes = map ? findLostCodes(choice, cabin) : [];
+  return { ...choice, picks, priced, lostCodes, sitters, active, act };
 }

@@ -20,13 +20,14 @@ const PROBLEMS = {
   unknown_traveller: 'A traveller is not on this booking',
   unknown_seat: 'The aircraft has no such seat',
   infant_on_lap: "An infant travels on an adult's lap",
+  infant_at_exit: 'Each infant needs an adult outside the exit rows',
   too_young_for_exit: `Exit rows take nobody under ${EXIT_ROW_AGE}`,
 };
 
-async function checkPicks({ db }, booking, leg, picks) {
+async function checkPicks({ db }, booking, leg, picks, ownedSeats) {
   if (!leg.layout) throw notFound('Seat map');
   const party = { travellers: leg.travellers, lastDay: booking.end_date, flightDay: leg.date };
-  const problem = seatingProblem(leg.layout, picks, party);
+  const problem = seatingProblem(leg.layout, picks, party, ownedSeats);
   if (problem) throw new Refusal(422, problem, PROBLEMS[problem]);
 
   // Two moves at once would each be priced against the same old seat.
@@ -42,9 +43,10 @@ export const seatPurpose = {
   async hold(tx, { booking, payment }) {
     const picks = payment.purchase.seats;
     const leg = await legOnSale(tx, payment, seatsCloseAt, 'seats_closed');
-    await checkPicks(tx, booking, leg, picks);
+    const ownedSeats = await findOwnedSeats(tx.db, leg.id);
+    await checkPicks(tx, booking, leg, picks, ownedSeats);
 
-    const seats = priceSeats(seatsIn(leg.layout), picks, await findOwnedSeats(tx.db, leg.id));
+    const seats = priceSeats(seatsIn(leg.layout), picks, ownedSeats);
     const held = await holdSeats(
       tx.db,
       seats.map((seat) => ({

@@ -65,8 +65,17 @@ export function RoomsStep({ departure }) {
     dispatch(draftChanged({ rooms: counts.filter((choice) => choice.count > 0) }));
   }
 
+  const confirmRooms = (openNextStep) => () => {
+    dispatch(draftChanged({ confirmedRooms: rooms }));
+    openNextStep();
+  };
+
   return (
-    <WizardStep step="rooms" trip={departure} bar={{ amount: total, disabled: Boolean(problem) }}>
+    <WizardStep
+      step="rooms"
+      trip={departure}
+      guard={confirmRooms}
+      bar={{ amount: total, disabled: Boolean(problem) }}>
       <Notice
         tone={problem ? 'warning' : 'good'}
         title={t('booking.bedsFor', {

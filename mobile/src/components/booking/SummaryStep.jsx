@@ -1,9 +1,12 @@
+import { useSelector } from 'react-redux';
+
 import { catalogueRequests } from '../../api/catalogue';
 import { useDraft } from '../../hooks/useDraft';
 import { useDraftPrice } from '../../hooks/useDraftPrice';
 import { usePurchase } from '../../hooks/usePurchase';
 import { useRemote } from '../../hooks/useRemote';
 import { useWords } from '../../hooks/useWords';
+import { selectHoldsDeparture } from '../../store/payment/slice';
 import { PurchaseSummary } from '../payment/PurchaseSummary';
 import { getPictureUrls } from '../product/pictureUrls';
 import { buildCheckoutPurchase } from './checkoutPurchase';
@@ -14,6 +17,8 @@ export function SummaryStep({ departure }) {
   const { buy, refusal } = usePurchase('trip');
   const draft = useDraft();
   const price = useDraftPrice(departure);
+  const holdsDeparture = useSelector((state) => selectHoldsDeparture(state, departure.id));
+  const stockProblem = holdsDeparture ? undefined : price.problem;
   const product = useRemote(catalogueRequests.product(departure.product_id), {
     refetchOnMountOrArgChange: false,
   }).currentData;
@@ -24,11 +29,11 @@ export function SummaryStep({ departure }) {
     <WizardStep
       step="summary"
       trip={departure}
-      problem={price.problem ?? refusal}
+      problem={stockProblem ?? refusal}
       bar={{
         amount: price.total,
         label: words.t('common.toPayment'),
-        disabled: Boolean(price.problem),
+        disabled: Boolean(stockProblem),
         onPress: () => buy(purchase),
       }}>
       <PurchaseSummary purchase={purchase} />

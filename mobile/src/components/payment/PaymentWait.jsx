@@ -8,7 +8,7 @@ import { useWords } from '../../hooks/useWords';
 import { settleAttempt } from '../../store/payment/thunks';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { ProblemNotice } from '../Notice';
+import { Notice, ProblemNotice } from '../Notice';
 import { Screen } from '../Screen';
 import { PurchaseSummary } from './PurchaseSummary';
 
@@ -34,7 +34,7 @@ function useResultPolling(online) {
 }
 
 /** Shown for as long as a payment's result is unknown: at the bank, or after a lost answer. */
-export function PaymentWait({ purchase }) {
+export function PaymentWait({ purchase, isBlocking }) {
   const { t, money } = useWords();
   const dispatch = useDispatch();
   const { payments } = useParts();
@@ -70,6 +70,9 @@ export function PaymentWait({ purchase }) {
           />
         </>
       }>
+      {isBlocking && (
+        <Notice tone="warning" message={t('payment.finishFirst', { title: purchase.title })} />
+      )}
       <ProblemNotice problem={cancel.problem ?? openBank.problem} />
       <EmptyState
         icon={context ? 'shield-lock-outline' : 'progress-clock'}

@@ -5,21 +5,37 @@ import { usePocket } from '../../hooks/usePocket';
 import { usePurchase } from '../../hooks/usePurchase';
 import { useWords } from '../../hooks/useWords';
 import { Chips } from '../Chip';
-import { ProblemNotice } from '../Notice';
+import { Notice, ProblemNotice } from '../Notice';
 import { PriceBar } from '../Price';
 
 /** Whose seat is being chosen, what stands in the way, and the way to Payment. */
 export function SeatBar({ sale, seating }) {
-  const { picks, priced, sitters, active, problem, submitted, act } = seating;
+  const { picks, priced, lostCodes, sitters, active, problem, submitted, act } = seating;
   const { t, facts } = useWords();
   const online = useOnline();
-  const { buy, refusal } = usePurchase('seat');
+  const { buy, refusal, awaitsResult } = usePurchase('seat');
   const total = sum(priced.map((seat) => seat.due));
   // One payment covers one leg, so its confirmation leads to the other if that has picks too.
-  const picksByLeg = usePocket((pocket) => pocket.seatPicks);
+  const selections = usePocket((pocket) => pocket.seatPicks);
   const unpaidLeg = sale.openLegs.find(
-    ({ id }) => id !== sale.leg.id && picksByLeg[id]?.length > 0,
+    ({ id }) => id !== sale.leg.id && selections[id]?.picks.length > 0,
   );
+
+  const losesLegroom = priced.some(
+    (seat) =>
+      seat.class === 'standard' &&
+      sale.leg.seats.some(
+        (owned) => owned.traveller_id === seat.traveller_id && owned.class === 'extra_legroom',
+      ),
+  );
+
+  function getVisibleProblem() {
+    if (submitted && refusal) return { ...refusal, codes: refusal.codes?.join(', ') };
+    // The map shows the seats that this phone's own payment holds as taken too.
+    if (lostCodes.length > 0 && !submitted && !awaitsResult)
+      return { code: 'seat_taken', codes: lostCodes.join(', ') };
+    return problem;
+  }
 
   function pay() {
     act({ type: 'submitted' });
@@ -43,9 +59,8 @@ export function SeatBar({ sale, seating }) {
 
   return (
     <>
-      <ProblemNotice
-        problem={submitted && refusal ? { ...refusal, codes: refusal.codes?.join(', ') } : problem}
-      />
+      <ProblemNotice problem={getVisibleProblem()} />
+      {losesLegroom && <Notice tone="warning" message={t('seats.noRefund')} />}
       <Chips
         label={t('seats.choosingFor')}
         options={sitters.map(({ id, name, code }) => ({

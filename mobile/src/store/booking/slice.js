@@ -4,7 +4,13 @@ import { purchasePaid } from '../payment/slice';
 
 export const NEW_TRAVELLER = { name: '', birth_date: '' };
 
-const NO_CHOICES = { product: null, step: 'departure', departure_id: null, rooms: null };
+const NO_CHOICES = {
+  product: null,
+  step: 'departure',
+  departure_id: null,
+  rooms: null,
+  confirmedRooms: null,
+};
 const NO_DRAFT = {
   ...NO_CHOICES,
   travellers: [NEW_TRAVELLER, NEW_TRAVELLER],
@@ -22,7 +28,7 @@ function resizeParty(draft, size) {
     { length: size },
     (_, index) => knownTravellers[index] ?? NEW_TRAVELLER,
   );
-  draft.removedTravellers = knownTravellers.slice(size).filter(hasDetails);
+  draft.removedTravellers = knownTravellers.slice(size);
 }
 
 // The wizard's answers so far. `rooms` is null until the visitor changes our suggestion.

@@ -49,3 +49,7 @@ export const {
 } = purchaseSlice.actions;
 
 export const selectAwaitsResult = (state) => state.purchase.attempt?.state === 'open';
+
+/** Whether this phone's pending payment holds places on the departure `departureId`. */
+export const selectHoldsDeparture = (state, departureId) =>
+  selectAwaitsResult(state) && state.purchase.current.checkout?.departure_id === departureId;

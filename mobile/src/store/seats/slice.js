@@ -1,19 +1,29 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { purchasePaid } from '../payment/slice';
+import { tripReceived } from '../trip/slice';
 
-// The selected but unpaid seats, as `{ code, traveller_id }` arrays by leg id.
+function isStillValid({ picks, ownedSeats }, leg, travellers) {
+  const hasSameSeats = JSON.stringify(ownedSeats) === JSON.stringify(leg?.seats);
+  const travellerIds = travellers.map(({ id }) => id);
+  return hasSameSeats && picks.every((pick) => travellerIds.includes(pick.traveller_id));
+}
+
+// By leg id: the unpaid `picks`, and the booking's `ownedSeats` when they were selected. A purchase
+// on any phone changes the owned seats, which discards the picks.
 export const seatPicksSlice = createSlice({
   name: 'seatPicks',
   initialState: {},
   reducers: {
-    seatPicksChanged(picksByLeg, { payload: { legId, picks } }) {
-      picksByLeg[legId] = picks;
+    seatPicksChanged(selections, { payload: { legId, picks, ownedSeats } }) {
+      selections[legId] = { picks, ownedSeats };
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(purchasePaid, (picksByLeg, { payload: { order } }) => {
-      if (order.purpose === 'seat') delete picksByLeg[order.leg_id];
+    builder.addCase(tripReceived, (selections, { payload: { data: trip } }) => {
+      for (const [legId, selection] of Object.entries(selections)) {
+        const leg = trip.legs.find(({ id }) => id === legId);
+        if (!isStillValid(selection, leg, trip.travellers)) delete selections[legId];
+      }
     }),
 });
 
