@@ -10,7 +10,12 @@ export const nextEntry = (entries, now) =>
 
 /** `{ date, entries }` for each day of the trip, and for each other day that has something. */
 export function planDays({ start_date, end_date }, entries) {
-  const dates = new Set([...datesFrom(start_date, end_date), ...entries.map(({ date }) => date)]);
+  // A night flight home lands on `end_date`, which is then no free day.
+  const returnFlight = entries.find(
+    ({ kind, leg }) => kind === 'flight' && leg.direction === 'home',
+  );
+  const tripDates = datesFrom(start_date, returnFlight?.date ?? end_date);
+  const dates = new Set([...tripDates, ...entries.map(({ date }) => date)]);
   return [...dates]
     .sort()
     .map((date) => ({ date, entries: entries.filter((entry) => entry.date === date) }));

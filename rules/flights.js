@@ -17,9 +17,9 @@ export function legTimes(leg, zones) {
   };
 }
 
-/** The leg that matters now: the first that hasn't landed, or else the last. */
+/** The leg that matters now: the first that is cancelled or hasn't landed, or else the last. */
 export const currentLeg = (legs, now) =>
-  legs.find((leg) => msOf(leg.latest_arr) > msOf(now)) ?? legs.at(-1);
+  legs.find((leg) => leg.status === 'cancelled' || msOf(leg.latest_arr) > msOf(now)) ?? legs.at(-1);
 
 /** "+1" for an arrival past midnight. */
 export const dayMark = (daysLater) =>

@@ -9,6 +9,7 @@ import { HOME_ZONE, instantAt, localDate, localTime } from './zones.js';
 
 const MILESTONE_DAYS = [100, 30, 7, 1];
 const TO_THE_AIRPORT = 3 * HOUR;
+const MAX_PICKUP_LEAD_TIME = 24 * HOUR;
 
 const timed = (zone, instant) => ({
   at: msOf(instant),
@@ -65,20 +66,23 @@ function flight(leg, zones) {
   ].filter(Boolean);
 }
 
-/** An arrival pickup that is set before the flight's latest arrival follows it, with no `time`. */
+/** The instant that replaces `pickupAt` when it no longer fits `leg`, and otherwise undefined. */
+function estimateMovedPickup(pickupAt, leg) {
+  if (leg.direction === 'out') return pickupAt < msOf(leg.latest_arr) ? leg.latest_arr : undefined;
+  const fitsFlight =
+    pickupAt < msOf(leg.latest_dep) && pickupAt > msOf(leg.scheduled_dep) - MAX_PICKUP_LEAD_TIME;
+  return fitsFlight ? undefined : msOf(leg.latest_dep) - TO_THE_AIRPORT;
+}
+
+/** A pickup follows a flight that has moved, with no `time`. A cancelled flight has none. */
 function createPickup({ direction, date, time, place }, trip) {
+  const leg = going(direction, trip.legs);
+  if (leg?.status === 'cancelled') return [];
   const zone = zoneThere(trip);
   const pickupAt = instantAt(zone, date, time);
-  const arrivingLeg = direction === 'out' && going('out', trip.legs);
-  const isBeforeLanding = arrivingLeg && pickupAt < msOf(arrivingLeg.latest_arr);
-  return {
-    ...(isBeforeLanding ? untimed(zone, arrivingLeg.latest_arr) : timed(zone, pickupAt)),
-    kind: 'transfer',
-    key: direction,
-    path: '/plan',
-    direction,
-    place,
-  };
+  const estimate = leg && estimateMovedPickup(pickupAt, leg);
+  const timing = estimate ? untimed(zone, estimate) : timed(zone, pickupAt);
+  return [{ ...timing, kind: 'transfer', key: direction, path: '/plan', direction, place }];
 }
 
 function embarkation(trip) {
@@ -153,7 +157,7 @@ const rank = ({ kind }) => ({ checkOut: -1, checkIn: 1 })[kind] ?? 0;
 export function tripMoments(trip, starredIds) {
   if (trip.booking.cancelled) return [];
   const zone = zoneThere(trip);
-  const pickups = trip.transfers.map((transfer) => createPickup(transfer, trip));
+  const pickups = trip.transfers.flatMap((transfer) => createPickup(transfer, trip));
   return [
     ...milestones(trip),
     ...balance(trip),

@@ -106,6 +106,27 @@ test('an arrival pickup loses its time and follows a flight that lands after it'
   ]);
 });
 
+test('a return pickup loses its time and follows a flight on another day', () => {
+  for (const date of ['2027-03-31', '2027-04-03']) {
+    const transfers = [{ direction: 'home', date, time: '09:15' }];
+    assert.deepEqual(lines({ transfers }, /transfer|checkOut/), [
+      '04-02 11:00 checkOut',
+      '04-02 null transfer',
+    ]);
+  }
+});
+
+test('a cancelled flight has no pickup', () => {
+  const transfers = [{ direction: 'out', date: '2027-03-26', time: '12:30' }];
+  assert.deepEqual(lines({ transfers, legs: [out({ status: 'cancelled' })] }, /transfer/), []);
+});
+
+test('the plan ends on the day that a night flight home departs', () => {
+  const legs = [out(), leg('home', '2027-04-02T21:00Z')];
+  const nightTrip = trip({ legs, booking: { end_date: '2027-04-03' } });
+  assert.equal(planDays(nightTrip.booking, planEntries(nightTrip, [])).at(-1).date, '2027-04-02');
+});
+
 test('an early pickup comes after checking out', () => {
   const transfers = [{ direction: 'home', date: '2027-04-02', time: '09:15' }];
   assert.deepEqual(lines({ transfers }, /transfer|checkOut/), [

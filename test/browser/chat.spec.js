@@ -246,3 +246,15 @@ test("a guide's notice to one hotel reaches its guests, whose question goes on w
   await expect(desk.button(/When is dinner\?.*Waiting/)).toBeVisible();
   expect(await textsOf(elsewhere)).toEqual([]);
 });
+
+test("a guide's unsent draft survives a restart", async ({ app, server }) => {
+  const { traveller, guide } = await meet(server);
+  await ask(traveller, 'Is the pool heated?');
+  await app.signInAsGuide(guide.guide);
+  await app.button('Is the pool heated?').click();
+  await app.role('textbox').fill('Yes, to 26');
+
+  await app.page.reload();
+
+  await expect(app.role('textbox')).toHaveValue('Yes, to 26');
+});

@@ -1,6 +1,7 @@
-import { addDays, MINUTE } from '@solferd/rules/dates.js';
+import { addDays, DAY, MINUTE } from '@solferd/rules/dates.js';
 
 import { expect, test } from '../support/fixtures.js';
+import { reportFlight } from '../support/holiday.js';
 import { installRenderLog, takeRenderLog } from '../support/renderLog.js';
 
 async function bookingWithFlights(server, flights, columns) {
@@ -97,6 +98,43 @@ test('acceptance 5: offline, Weather shows the last forecast, its date and the b
   await expect(app.text('Connect to see the forecast')).toBeVisible();
   await expect(app.text(/Forecast from \d+\s\w+ at \d\d:\d\d/)).toBeVisible();
   await expect(app.text(/^\d+° \/ \d+°$/)).toHaveCount(4);
+});
+
+test('a cached forecast from two days ago starts at today', async ({
+  isolatedApp: app,
+  server,
+}) => {
+  await app.page.clock.install();
+  await app.signIn(await server.makeBooking());
+  await expect(app.button(/^Weather/)).toContainText('°');
+  await app.goOffline();
+
+  await app.page.clock.fastForward(2 * DAY);
+  await app.button(/^Weather/).click();
+
+  await expect(app.text(/^(Today|Forecast from .*)$/)).toHaveText(['Today', /^Forecast from/]);
+});
+
+test("on the flight home, the trip's day is Norway's", async ({ isolatedApp: app, server }) => {
+  const flights = [
+    ['OSL', '2027-07-03T06:05:00+02:00', 'CHQ', '2027-07-03T11:00:00+03:00'],
+    ['CHQ', '2027-07-10T20:55:00+03:00', 'OSL', '2027-07-10T23:55:00+02:00'],
+  ];
+  const columns = { destination: 'crete', start_date: '2027-07-03', end_date: '2027-07-10' };
+  await app.page.clock.install({ time: '2027-07-11T00:30:00+03:00' });
+
+  await app.signIn(await bookingWithFlights(server, flights, columns));
+
+  await expect(app.text('Day 8 of 8')).toBeVisible();
+});
+
+test('during the stay, a cancelled flight home replaces the greeting', async ({ app, server }) => {
+  const booking = await server.makeBooking({ departs_in_min: -3 * 24 * 60 });
+  await reportFlight(server, booking.home_flight, { status: 'cancelled' });
+
+  await app.signIn(booking);
+
+  await expect(app.text('Your flight is cancelled')).toBeVisible();
 });
 
 test("case 1: flight times are the airports' own on a phone set to Bangkok", async ({

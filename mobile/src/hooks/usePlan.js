@@ -1,9 +1,8 @@
 import { nextEntry, planEntries } from '@solferd/rules/dayPlan.js';
 
-import { useBookingStatus } from './useBookingStatus';
 import { useNow } from './useNow';
 import { usePocket, useTrip } from './usePocket';
-import { useDestinationToday, useHomeToday } from './useTripToday';
+import { useTravellerToday } from './useTripToday';
 
 /** The day plan's `entries`, the `next` of them, and `today` where the traveller is. */
 export function usePlan() {
@@ -11,7 +10,6 @@ export function usePlan() {
   const starredIds = usePocket((pocket) => pocket.stars);
   const entries = planEntries(trip, starredIds);
   const now = useNow(entries.map(({ at }) => at));
-  const away = useBookingStatus(trip.booking) === 'travelling';
-  const [there, atHome] = [useDestinationToday(), useHomeToday()];
-  return { entries, next: nextEntry(entries, now), today: away ? there : atHome };
+  const today = useTravellerToday();
+  return { entries, next: nextEntry(entries, now), today };
 }

@@ -2,6 +2,7 @@
 //   solferd/<slice>
 //   solferd/<account>/<slice of its pocket>
 //   solferd/<account>/messagePages/<page>
+import { selectDraftThreads } from './chat/slice';
 import { EMPTY_POCKET } from './pockets';
 
 const KEY_PREFIX = 'solferd/';
@@ -18,7 +19,8 @@ export function splitState(state) {
   for (const { id, role } of state.accounts.all) {
     const pocket = state.pockets[id];
     // Travellers' messages are not persisted on a guide's phone.
-    const { messagePages = {}, ...slices } = role === 'guide' ? { queue: pocket.queue } : pocket;
+    const { messagePages = {}, ...slices } =
+      role === 'guide' ? { queue: pocket.queue, threads: selectDraftThreads(pocket) } : pocket;
     for (const [page, value] of Object.entries(messagePages))
       entries.set(getPagePrefix(id) + page, value);
     for (const [name, value] of Object.entries(slices))

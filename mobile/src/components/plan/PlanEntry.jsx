@@ -29,7 +29,7 @@ export function PlanEntry({ entry, next, last }) {
         <Column grow gap="none">
           <Row wrap gap="sm">
             <Text variant="label" color="navy">
-              {entry.time ?? t(`plan.untimed.${entry.kind}`)}
+              {entry.time ?? t(`plan.untimed.${entry.kind}`, { context: entry.direction })}
             </Text>
             {next && <Pill tone="orange" label={t('plan.next')} style={styles.mark} />}
             {entry.cancelled && (

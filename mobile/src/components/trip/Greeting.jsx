@@ -1,7 +1,7 @@
 import { daysBetween } from '@solferd/rules/dates.js';
 
 import { useTrip } from '../../hooks/usePocket';
-import { useDestinationToday } from '../../hooks/useTripToday';
+import { useTravellerToday } from '../../hooks/useTripToday';
 import { useWords } from '../../hooks/useWords';
 import { Column } from '../Layout';
 import { Text } from '../Text';
@@ -9,11 +9,13 @@ import { Text } from '../Text';
 function TripDay() {
   const { t } = useWords();
   const { start_date, end_date } = useTrip().booking;
-  // A night flight can depart on the day before `start_date`.
-  const day = Math.max(1, daysBetween(start_date, useDestinationToday()) + 1);
+  const total = daysBetween(start_date, end_date) + 1;
+  const elapsedDays = daysBetween(start_date, useTravellerToday());
+  // Around midnight, Norway's date can lie just outside the trip's dates.
+  const day = Math.min(Math.max(elapsedDays + 1, 1), total);
   return (
     <Text variant="overline" color="gold">
-      {t('trip.day', { day, total: daysBetween(start_date, end_date) + 1 })}
+      {t('trip.day', { day, total })}
     </Text>
   );
 }

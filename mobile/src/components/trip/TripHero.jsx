@@ -32,7 +32,9 @@ function TripStatus({ status }) {
       </>
     );
   }
-  if (outboundLeg?.status === 'cancelled') {
+  // Before departure, a cancelled return flight leaves the countdown in place.
+  const relevantLegs = status === 'travelling' ? legs : [outboundLeg];
+  if (relevantLegs.some((leg) => leg?.status === 'cancelled')) {
     return (
       <>
         <Greeting status="flightCancelled" />

@@ -14,7 +14,7 @@ function TransferRow({ transfer }) {
   const pickupDate = date(transfer.date, 'shortHeading');
   const pickupTime = transfer.time
     ? t('common.dateTime', { date: pickupDate, time: transfer.time })
-    : facts(pickupDate, t('plan.untimed.transfer'));
+    : facts(pickupDate, t('plan.untimed.transfer', { context: transfer.direction }));
   return (
     <LinkRow
       {...MOMENT_LOOKS.transfer}

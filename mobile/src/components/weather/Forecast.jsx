@@ -67,9 +67,13 @@ function DayRow({ day, title }) {
   );
 }
 
-export function Forecast({ days: [firstDay, ...laterDays] }) {
+/** Omits the past days of a cached forecast. If all are past, it shows them with their dates. */
+export function Forecast({ days }) {
   const { t, date, formatRelativeDay } = useWords();
   const today = useDestinationToday();
+  const remainingDays = days.filter((day) => day.date >= today);
+  const isExpired = remainingDays.length === 0;
+  const [firstDay, ...laterDays] = isExpired ? days : remainingDays;
   const formatDay = (day, style) => formatRelativeDay(day.date, today) ?? date(day.date, style);
 
   return (
@@ -78,7 +82,7 @@ export function Forecast({ days: [firstDay, ...laterDays] }) {
       <Card>
         {laterDays.map((day) => (
           <Fragment key={day.date}>
-            <DayRow day={day} title={formatDay(day, 'weekday')} />
+            <DayRow day={day} title={formatDay(day, isExpired ? 'shortHeading' : 'weekday')} />
             <Divider />
           </Fragment>
         ))}

@@ -61,6 +61,17 @@ export const messagePagesSlice = createSlice({
 
 export const selectConversation = (pocket, key) => pocket.threads[key] ?? UNOPENED;
 
+/** `pocket.threads` reduced to the unsent drafts. */
+export const selectDraftThreads = createSelector(
+  (pocket) => pocket.threads,
+  (threads) =>
+    Object.fromEntries(
+      Object.entries(threads)
+        .filter(([, { draft }]) => draft !== '')
+        .map(([key, { draft }]) => [key, { ...UNOPENED, draft }]),
+    ),
+);
+
 /** Newest first. */
 export const selectMessages = createSelector(
   [(pocket) => pocket.messagePages, (_pocket, key) => key],
