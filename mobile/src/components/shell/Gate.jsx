@@ -13,7 +13,7 @@ export function Gate({ allow, children }) {
   const account = useAccount();
   const hasTrip = usePocket((pocket) => Boolean(pocket.trip.data));
   if (account?.role !== allow) return <Redirect href="/" />;
-  if (allow === 'traveller' && !hasTrip) return <TripPlaceholder accountId={account.id} />;
+  if (allow === 'traveller' && !hasTrip) return <TripPlaceholder />;
   return <Fragment key={account.id}>{children}</Fragment>;
 }
 

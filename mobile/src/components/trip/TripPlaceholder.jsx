@@ -1,22 +1,19 @@
-import { useDispatch } from 'react-redux';
-
 import { UNREACHABLE } from '../../api/client';
 import { useOnline } from '../../hooks/useOnline';
 import { usePocket } from '../../hooks/usePocket';
 import { useTask } from '../../hooks/useTask';
+import { useTripRefresh } from '../../hooks/useTripRefresh';
 import { useWords } from '../../hooks/useWords';
-import { refreshTrip } from '../../store/trip/thunks';
 import { ErrorState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { TripSkeleton } from './TripSkeleton';
 
 /** Replaces a traveller's screens until the account's first `GET /trip` has succeeded. */
-export function TripPlaceholder({ accountId }) {
+export function TripPlaceholder() {
   const { t } = useWords();
-  const dispatch = useDispatch();
   const online = useOnline();
   const problem = usePocket((pocket) => pocket.trip.problem);
-  const retry = useTask(() => dispatch(refreshTrip(accountId)));
+  const retry = useTask(useTripRefresh());
 
   if (online && !problem) {
     return (

@@ -5,7 +5,7 @@ import { selectAccount } from '../accounts/slice';
 import { frameOf } from '../connection/slice';
 import { refreshRequested, selectPocket } from '../pocket';
 import { languageChosen } from '../settings/slice';
-import { refreshTrip, refreshWeather } from './thunks';
+import { refreshTrip, refreshTripAndWeather } from './thunks';
 
 const BURST = 150;
 
@@ -14,8 +14,7 @@ export function watchTrip(listen) {
     actionCreator: refreshRequested,
     async effect({ meta: { account } }, { dispatch, getState }) {
       if (selectAccount(getState(), account)?.role !== 'traveller') return;
-      await dispatch(refreshTrip(account));
-      await dispatch(refreshWeather(account));
+      await dispatch(refreshTripAndWeather(account));
     },
   });
 

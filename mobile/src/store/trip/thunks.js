@@ -34,3 +34,9 @@ export const refreshWeather = (account) => async (dispatch, getState) => {
   );
   dispatch(forAccount(account, outcome));
 };
+
+/** Sequential, because the forecast request needs the trip's destination. */
+export const refreshTripAndWeather = (account) => async (dispatch) => {
+  await dispatch(refreshTrip(account));
+  await dispatch(refreshWeather(account));
+};
