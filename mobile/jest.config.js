@@ -15,8 +15,9 @@ const UNCOMPILED = [
   'immer',
 ];
 
-// These files test the store and the API client, which have no platform-specific code.
-const PLATFORM_INDEPENDENT_TESTS = '/test/(client|corruptedStore|launch|payment|realtime)\\.test';
+// These files test the store, the API client and render counts, none of which depend on the platform.
+const PLATFORM_INDEPENDENT_TESTS =
+  '/test/(chat|client|corruptedStore|launch|payment|realtime|seatMap)\\.test';
 
 const createProject = (platform) => ({
   displayName: platform,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { EVENTS } from '@solferd/rules/events.js';
 import { formatSize } from '@solferd/rules/guidebook.js';
 
-import { openTile, stall } from '../screenshots/steps.js';
+import { openTile } from '../screenshots/steps.js';
 import { expect, test } from '../support/fixtures.js';
 import { bookIsland, ENTRIES } from '../support/guidebook.js';
 
@@ -58,7 +58,7 @@ test('an update is offered and can be cancelled, and the download can be deleted
 
   await publish([{ ...ENTRIES[0], title_nb: 'White Beach' }]);
   await app.page.reload();
-  await stall({ app, server }, '/guidebook/zip');
+  await app.page.route(`${server.url}/guidebook/zip`, () => {});
   await app.button(/^Update/).click();
   await expect(app.role('progressbar', 'Downloading')).toBeVisible();
   await app.button('Cancel').click();

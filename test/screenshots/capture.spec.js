@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures.js';
-import { scenes } from './scenes.js';
+import { getSequenceTitle, sequences } from './scenes.js';
 
 const SETTLE_DELAY_MS = 250;
 const MIN_OVERFLOW_HEIGHT = 40;
@@ -24,18 +24,25 @@ async function saveScreenshot(page, directory, sceneName) {
   await page.screenshot({ path: `output/screenshots/${directory}/${sceneName}.png` });
 }
 
-for (const [sceneName, openScene] of Object.entries(scenes)) {
-  test(sceneName, async ({ app, server, deviceOptions: { viewport } }, { project }) => {
-    const { page } = app;
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ reducedMotion: 'reduce' });
-    await openScene({ app, server });
-    await saveScreenshot(page, project.name, sceneName);
+/** Saves the viewport, and for a screen that scrolls also its full height. */
+async function captureScene(page, directory, sceneName) {
+  await saveScreenshot(page, directory, sceneName);
 
-    const overflowHeight = await page.evaluate(measureOverflowHeight);
-    if (overflowHeight < MIN_OVERFLOW_HEIGHT) return;
-    const height = viewport.height + Math.min(overflowHeight, MAX_OVERFLOW_HEIGHT);
-    await page.setViewportSize({ ...viewport, height });
-    await saveScreenshot(page, `${project.name}-whole`, sceneName);
+  const overflowHeight = await page.evaluate(measureOverflowHeight);
+  if (overflowHeight < MIN_OVERFLOW_HEIGHT) return;
+  const viewport = page.viewportSize();
+  const height = viewport.height + Math.min(overflowHeight, MAX_OVERFLOW_HEIGHT);
+  await page.setViewportSize({ ...viewport, height });
+  await saveScreenshot(page, `${directory}-whole`, sceneName);
+  await page.setViewportSize(viewport);
+}
+
+for (const sequence of sequences) {
+  test(getSequenceTitle(sequence), async ({ app, server }, { project }) => {
+    await app.page.emulateMedia({ reducedMotion: 'reduce' });
+    for (const [sceneName, openScene] of Object.entries(sequence)) {
+      await test.step(sceneName, () => openScene({ app, server }));
+      await captureScene(app.page, project.name, sceneName);
+    }
   });
 }

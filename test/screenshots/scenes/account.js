@@ -1,61 +1,89 @@
-import { shows, signedIn } from '../steps.js';
+import {
+  createLinkScene,
+  pressButton,
+  selectTab,
+  signInToNewBooking,
+  waitForText,
+} from '../steps.js';
 
-async function askForCode(app, { booking_number, contact_email }) {
-  await app.open('/trip');
+async function requestCode(app, { booking_number, contact_email }) {
   await app.field(app.t('signIn.bookingNumber')).fill(booking_number);
   await app.field(app.t('signIn.contact')).fill(contact_email);
-  await app.button(app.t('signIn.sendCode')).click();
+  await pressButton(app, 'signIn.sendCode');
 }
 
-export const scenes = {
-  async 'sign-in'({ app }) {
-    await app.open('/trip');
-    await shows(app, 'signIn.sendCode');
-  },
+export const sequences = [
+  {
+    'profile-visitor': createLinkScene('/profile', 'profile.booked'),
 
-  async 'sign-in-offline'({ app }) {
-    await app.goOffline();
-    await askForCode(app, { booking_number: '12345678', contact_email: 'kari@example.com' });
-    await shows(app, 'signIn.offline');
-  },
+    async 'sign-in'({ app }) {
+      await selectTab(app, 'tabs.trip');
+      await waitForText(app, 'signIn.sendCode');
+    },
 
-  async 'sign-in-refused'({ app, server }) {
-    await askForCode(app, await server.makeBooking({ is_group: true }));
-    await shows(app, 'errors.unsupported_booking');
-  },
+    async 'sign-in-staff'({ app }) {
+      await pressButton(app, 'signIn.toStaff');
+      await waitForText(app, 'signIn.staffEmail');
+    },
 
-  async 'sign-in-code'({ app, server }) {
-    await askForCode(app, await server.makeBooking());
-    await shows(app, 'signIn.resend');
-  },
+    async 'sign-in-refused'({ app, server }) {
+      await pressButton(app, 'common.back');
+      await requestCode(app, await server.makeBooking({ is_group: true }));
+      await waitForText(app, 'errors.unsupported_booking');
+    },
 
-  async 'sign-in-staff'({ app }) {
-    await app.open('/staff-sign-in');
-    await shows(app, 'signIn.staffEmail');
-  },
+    async 'sign-in-code'({ app, server }) {
+      await requestCode(app, await server.makeBooking());
+      await waitForText(app, 'signIn.resend');
+    },
 
-  async 'profile-visitor'({ app }) {
-    await app.open('/profile');
-    await shows(app, 'profile.booked');
+    async 'sign-in-offline'({ app }) {
+      await pressButton(app, 'common.back');
+      await app.goOffline();
+      await waitForText(app, 'signIn.offline');
+    },
   },
+  {
+    async profile(stage) {
+      await signInToNewBooking(stage, { destination: 'crete', airport: 'CHQ' });
+      await signInToNewBooking(stage);
+      await selectTab(stage.app, 'tabs.profile');
+      await waitForText(stage.app, 'profile.addBooking');
+    },
 
-  async profile(stage) {
-    await signedIn(stage, { destination: 'crete', airport: 'CHQ' });
-    await signedIn(stage);
-    await stage.app.tab(stage.app.t('tabs.profile')).click();
-    await shows(stage.app, 'profile.addBooking');
-  },
+    async 'notifications-switches'({ app }) {
+      await pressButton(app, 'notifications.turnOn');
+      await app.role('switch').last().click();
+    },
 
-  async 'profile-guide'({ app, server }) {
-    await app.signInAsGuide(await server.makeGuide());
-    await app.tab(app.t('tabs.profile')).click();
-    await shows(app, 'profile.roles.guide');
-  },
+    async 'notifications-refused'({ app }) {
+      await app.page.evaluate(() => localStorage.setItem('phone/notifications', 'refused'));
+      await app.page.reload();
+      await waitForText(app, 'notifications.refused');
+    },
 
-  async 'profile-sign-out'(stage) {
-    await signedIn(stage);
-    await stage.app.tab(stage.app.t('tabs.profile')).click();
-    await stage.app.button(stage.app.t('profile.signOut')).click();
-    await shows(stage.app, 'profile.signOutQuestion');
+    async 'profile-sign-out'({ app }) {
+      await pressButton(app, 'profile.signOut');
+      await waitForText(app, 'profile.signOutQuestion');
+    },
+
+    async 'delete-my-data'({ app }) {
+      await pressButton(app, 'common.cancel');
+      await pressButton(app, 'privacy.title');
+      await waitForText(app, 'privacy.question');
+    },
+
+    async 'delete-my-data-offline'({ app }) {
+      await app.goOffline();
+      await pressButton(app, 'privacy.confirm');
+      await waitForText(app, 'errors.unreachable');
+    },
   },
-};
+  {
+    async 'profile-guide'({ app, server }) {
+      await app.signInAsGuide(await server.makeGuide());
+      await selectTab(app, 'tabs.profile');
+      await waitForText(app, 'profile.roles.guide');
+    },
+  },
+];

@@ -1,51 +1,56 @@
 import { bookIsland } from '../../support/guidebook.js';
-import { breakDown, openTile, shows, signedIn, stall } from '../steps.js';
+import {
+  createLoadingScenes,
+  openTile,
+  pressButton,
+  reconnect,
+  retryLoading,
+  signInToNewBooking,
+  waitForText,
+} from '../steps.js';
 
-const downloadButton = (app) => app.button(/\d\s[kM]B/);
+const getDownloadButton = (app) => app.button(/\d\s[kM]B/);
 
-async function openGuidebook(stage, prepare) {
-  await signedIn(stage);
-  await prepare?.();
+async function openGuidebook(stage) {
+  await signInToNewBooking(stage);
   await openTile(stage.app, 'guidebook.tile');
 }
 
-export const scenes = {
-  async 'guide-offer'(stage) {
-    await openGuidebook(stage);
-    await downloadButton(stage.app).waitFor();
-  },
+export const sequences = [
+  {
+    ...createLoadingScenes('guide', '/guidebook', openGuidebook),
 
-  async 'guide-loading'(stage) {
-    await openGuidebook(stage, () => stall(stage, '/guidebook'));
-    await stage.app.role('progressbar', stage.app.t('common.loading')).waitFor();
-  },
+    async 'guide-offer'({ app }) {
+      await retryLoading(app);
+      await getDownloadButton(app).waitFor();
+    },
 
-  async 'guide-error'(stage) {
-    await openGuidebook(stage, () => breakDown(stage, '/guidebook'));
-    await shows(stage.app, 'common.notLoaded');
-  },
+    async 'guide-downloading'({ app, server }) {
+      await app.page.route(`${server.url}/guidebook/zip`, () => {});
+      await getDownloadButton(app).click();
+      await waitForText(app, 'common.cancel');
+    },
 
-  async 'guide-offline'(stage) {
-    await openGuidebook(stage, stage.app.goOffline);
-    await shows(stage.app, 'common.noConnection');
+    async guide({ app }) {
+      await pressButton(app, 'common.cancel');
+      await app.page.unrouteAll();
+      await getDownloadButton(app).click();
+      await waitForText(app, 'guidebook.delete');
+    },
   },
+  {
+    async 'guide-offline'({ app, server }) {
+      await app.signIn((await bookIsland(server, [])).booking);
+      await app.goOffline();
+      await openTile(app, 'guidebook.tile');
+      await waitForText(app, 'guidebook.offline');
+      await waitForText(app, 'common.noConnection');
+    },
 
-  async 'guide-downloading'(stage) {
-    await openGuidebook(stage, () => stall(stage, '/guidebook/zip'));
-    await downloadButton(stage.app).click();
-    await shows(stage.app, 'common.cancel');
+    async 'guide-facts-only'({ app }) {
+      await reconnect(app, 'guidebook.offline');
+      await getDownloadButton(app).click();
+      await waitForText(app, 'guidebook.goodToKnow');
+    },
   },
-
-  async guide(stage) {
-    await openGuidebook(stage);
-    await downloadButton(stage.app).click();
-    await shows(stage.app, 'guidebook.delete');
-  },
-
-  async 'guide-facts-only'({ app, server }) {
-    await app.signIn((await bookIsland(server, [])).booking);
-    await openTile(app, 'guidebook.tile');
-    await downloadButton(app).click();
-    await shows(app, 'guidebook.goodToKnow');
-  },
-};
+];

@@ -1,51 +1,44 @@
 import { DAY, HOUR, MINUTE } from '@solferd/rules/dates.js';
 
 import { plannedHoliday, reportFlight } from '../../support/holiday.js';
-import { openTile, shows, signedIn } from '../steps.js';
+import { openTile, pressButton, waitForText } from '../steps.js';
 
-/** Leaves at 06:00 UTC so many days from now, which suits the holiday's pickups. */
-async function holiday({ app, server }, days, options) {
-  const departs_in_min = (days * DAY + 6 * HOUR - (Date.now() % DAY)) / MINUTE;
+/** The flight leaves at 06:00 UTC in `daysAhead` days, which suits the holiday's pickups. */
+async function signInToHoliday({ app, server }, daysAhead, options) {
+  const departs_in_min = (daysAhead * DAY + 6 * HOUR - (Date.now() % DAY)) / MINUTE;
   const booking = await plannedHoliday(server, { departs_in_min, ...options });
   await app.signIn(booking);
   return booking;
 }
 
-async function openPlan(app) {
+async function openPlan({ app }) {
   await openTile(app, 'plan.title');
-  await shows(app, 'plan.addToCalendar');
+  await waitForText(app, 'plan.addToCalendar');
 }
 
-export const scenes = {
-  'plan-on-my-trip': (stage) => holiday(stage, 5),
-
-  async plan(stage) {
-    await holiday(stage, 50, { outstanding: 1_000_000 });
-    await openPlan(stage.app);
+export const sequences = [
+  {
+    'plan-on-my-trip': (stage) => signInToHoliday(stage, 50, { outstanding: 1_000_000 }),
+    plan: openPlan,
   },
+  {
+    async 'trip-return-cancelled'(stage) {
+      const booking = await signInToHoliday(stage, -2);
+      await reportFlight(stage.server, booking.home_flight, { status: 'cancelled' });
+      await waitForText(stage.app, 'trip.greeting.flightCancelled');
+    },
 
-  async 'hotel-starred-offline'(stage) {
-    const { app, server } = stage;
-    const booking = await holiday(stage, -2);
-    await reportFlight(server, booking.home_flight, { status: 'cancelled' });
-    await shows(app, 'flights.status.cancelled');
-    await app.goOffline();
-    await openTile(app, 'hotel.title');
-    await app.role('checkbox').click();
-    await shows(app, 'common.offline');
-  },
+    async 'hotel-starred-offline'({ app }) {
+      await app.goOffline();
+      await openTile(app, 'hotel.title');
+      await app.role('checkbox').click();
+      await waitForText(app, 'common.offline');
+    },
 
-  async 'plan-travelling-offline'(stage) {
-    const { app } = stage;
-    await scenes['hotel-starred-offline'](stage);
-    await app.button(app.t('common.back')).click();
-    await openPlan(app);
-    await shows(app, 'flights.offline');
+    async 'plan-travelling-offline'({ app }) {
+      await pressButton(app, 'common.back');
+      await openPlan({ app });
+      await waitForText(app, 'flights.offline');
+    },
   },
-
-  async 'plan-empty'(stage) {
-    await signedIn(stage, { cancelled: true });
-    await stage.app.open('/plan');
-    await shows(stage.app, 'plan.none');
-  },
-};
+];

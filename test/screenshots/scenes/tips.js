@@ -1,94 +1,70 @@
 import { idFor } from '@solferd/server/models/ids.js';
 
-import { breakDown, DAY_IN_MINUTES, openTile, shows, stall } from '../steps.js';
+import {
+  createLoadingScenes,
+  DAY_IN_MINUTES,
+  openTile,
+  pressButton,
+  retryLoading,
+  selectTab,
+  signInToNewBooking,
+  waitForText,
+} from '../steps.js';
 
-const PUBLISHED = '/destinations/*/tips*';
-const REVIEW_QUEUE = '/review/tips*';
+const MID_TRIP = { departs_in_min: -2 * DAY_IN_MINUTES };
 const TIP = {
   category: 'restaurant',
   text: 'Ask for the catch of the day at the blue house by the harbour. Go before seven, and you get a table on the quay.',
   author_label: 'Ingrid, Oslo',
 };
 
-const visit = (app) => app.open(`/tips/${idFor('destinations', 'gran-canaria')}`);
+const openPublishedTips = ({ app }) => app.open(`/tips/${idFor('destinations', 'gran-canaria')}`);
 
-async function writer(server, tips) {
-  const traveller = await server.traveller({ departs_in_min: -2 * DAY_IN_MINUTES });
-  for (const tip of tips) await traveller.post('/tips', tip);
-  return traveller.booking;
+async function openReviewQueue({ app, server }) {
+  const traveller = await server.traveller({ ...MID_TRIP, destination: 'crete', airport: 'CHQ' });
+  await traveller.post('/tips', TIP);
+  await app.signInAsGuide(await server.makeGuide({ destination: 'crete' }));
+  await selectTab(app, 'tabs.review');
+  await waitForText(app, 'tips.title');
 }
 
-async function ownTips({ app, server }, tips) {
-  await app.signIn(await writer(server, tips));
-  await openTile(app, 'tips.title');
-  await app.tab(app.t('tips.whose.own')).click();
+async function loadTips({ app }) {
+  await retryLoading(app);
+  await app.role('article').first().waitFor();
 }
 
-async function review({ app, server }, destination) {
-  await app.signInAsGuide(await server.makeGuide({ destination }));
-  await app.tab(app.t('tabs.review')).click();
-}
+export const sequences = [
+  { ...createLoadingScenes('tips', '/destinations/*/tips*', openPublishedTips), tips: loadTips },
+  {
+    async 'tips-empty'(stage) {
+      await signInToNewBooking(stage, MID_TRIP);
+      await openTile(stage.app, 'tips.title');
+      await selectTab(stage.app, 'tips.whose.own');
+      await waitForText(stage.app, 'tips.noneOwn');
+    },
 
-export const scenes = {
-  async tips({ app }) {
-    await visit(app);
-    await app.role('article').first().waitFor();
-  },
+    async 'tips-write'({ app }) {
+      await pressButton(app, 'tips.write');
+      await app.field(app.t('tips.text')).fill(TIP.text);
+    },
 
-  async 'tips-loading'(stage) {
-    await stall(stage, PUBLISHED);
-    await visit(stage.app);
-    await stage.app.role('progressbar').waitFor();
+    async 'tips-own-offline'({ app }) {
+      await app.field(app.t('tips.signature')).fill(TIP.author_label);
+      await pressButton(app, 'tips.send');
+      await app.role('article').waitFor();
+      await app.goOffline();
+      await waitForText(app, 'tips.offline');
+    },
   },
+  {
+    ...createLoadingScenes('tips-review', '/review/tips*', openReviewQueue),
+    'tips-review': loadTips,
 
-  async 'tips-error'(stage) {
-    await breakDown(stage, PUBLISHED);
-    await visit(stage.app);
-    await shows(stage.app, 'common.notLoaded');
+    async 'tips-review-empty-offline'({ app }) {
+      await pressButton(app, 'tips.verdict.declined');
+      await waitForText(app, 'tips.none_pending');
+      await app.goOffline();
+      await waitForText(app, 'tips.offline');
+    },
   },
-
-  async 'tips-own-offline'(stage) {
-    await ownTips(stage, [TIP]);
-    await shows(stage.app, 'tips.ownStatus.pending');
-    await stage.app.goOffline();
-    await shows(stage.app, 'tips.offline');
-  },
-
-  async 'tips-empty'(stage) {
-    await ownTips(stage, []);
-    await shows(stage.app, 'tips.noneOwn');
-  },
-
-  async 'tips-write'(stage) {
-    const { app } = stage;
-    await ownTips(stage, []);
-    await app.button(app.t('tips.write')).click();
-    await app.field(app.t('tips.text')).fill(TIP.text);
-  },
-
-  async 'tips-review'(stage) {
-    await writer(stage.server, [TIP]);
-    await review(stage, 'gran-canaria');
-    await stage.app.role('article').first().waitFor();
-  },
-
-  async 'tips-review-empty-offline'(stage) {
-    await review(stage, 'crete');
-    await shows(stage.app, 'tips.none_pending');
-    await stage.app.goOffline();
-    await shows(stage.app, 'tips.offline');
-  },
-
-  async 'tips-review-loading'(stage) {
-    await stall(stage, REVIEW_QUEUE);
-    await review(stage, 'crete');
-    await shows(stage.app, 'tips.title');
-    await stage.app.role('progressbar').waitFor();
-  },
-
-  async 'tips-review-error'(stage) {
-    await breakDown(stage, REVIEW_QUEUE);
-    await review(stage, 'crete');
-    await shows(stage.app, 'common.notLoaded');
-  },
-};
+];
