@@ -15,6 +15,12 @@ const UNCOMPILED = [
   'immer',
 ];
 
+// Large files in those packages that are plain JavaScript already.
+const PRECOMPILED_FILES = [
+  '/react-native/Libraries/Renderer/implementations/',
+  '/expo/virtual/streams',
+];
+
 // These files test the store, the API client and render counts, none of which depend on the platform.
 const PLATFORM_INDEPENDENT_TESTS =
   '/test/(chat|client|corruptedStore|launch|payment|realtime|seatMap)\\.test';
@@ -30,7 +36,7 @@ const createProject = (platform) => ({
   ],
   // Jest has no XMLHttpRequest, so axios calls the test server through Node.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
-  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, ...PRECOMPILED_FILES],
 });
 
 module.exports = {
